@@ -1,0 +1,48 @@
+const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
+const roots = ['<rootDir>/src', '<rootDir>/test'];
+
+// Packages published as ES modules, Flow or TypeScript, by the start of their names.
+const uncompiled = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@sentry/react-native',
+  'standard-navigation',
+  'iconv-lite',
+  'echarts',
+  'zrender',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${uncompiled.join('|')})`];
+
+/** @param {'ios' | 'android'} platform */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots,
+  transformIgnorePatterns,
+  testMatch: ['<rootDir>/test/{contracts,acceptance}/**/*.test.{ts,tsx}'],
+  moduleNameMapper: {
+    ...alias,
+    // The icons' React Native entry is an .mjs file, which Jest cannot require.
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+/** @type {import('jest').Config} */
+module.exports = {
+  // A guard against hangs only: the first test of a file also pays for compiling the app.
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      roots,
+      transformIgnorePatterns,
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      moduleNameMapper: alias,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

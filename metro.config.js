@@ -1,0 +1,16 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// SQLite runs as WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
+
+// tslib's `exports` entry has no default export under Metro, which leaves echarts broken.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    name === 'tslib' ? { ...context, unstable_enablePackageExports: false } : context,
+    name,
+    platform,
+  );
+
+module.exports = config;

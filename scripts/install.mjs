@@ -1,0 +1,4 @@
+import { ensurePackages } from './lib/packages.mjs';
+import { main } from './lib/run.mjs';
+
+main(ensurePackages);
