@@ -1,0 +1,139 @@
+import { useState } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { onKeys } from './keys';
+import { MoodSwatch } from './MoodSwatch';
+import { Row } from './Row';
+import { Text } from './Text';
+import { makeStyles, MOOD_SCALE, moodColors } from './theme';
+
+interface Props {
+  /** Names the slider for screen readers. It is not drawn. */
+  label: string;
+  /** Null until the person chooses: no score is ever suggested. */
+  value: number | null;
+  onChange: (score: number) => void;
+}
+
+const TOP = MOOD_SCALE.length;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export function MoodSlider({ label, value, onChange }: Props) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const choose = (wanted: number) => {
+    const score = Math.min(TOP, Math.max(1, wanted));
+    if (score !== value) onChange(score);
+  };
+  const up = () => choose((value ?? TOP / 2) + 1);
+  const down = () => choose(value === null ? TOP / 2 : value - 1);
+  const follow = ({ nativeEvent }: GestureResponderEvent) => {
+    if (width > 0) choose(Math.ceil((nativeEvent.locationX / width) * TOP));
+  };
+
+  return (
+    <View>
+      <View
+        accessible
+        role="slider"
+        tabIndex={0}
+        aria-label={label}
+        aria-valuemin={1}
+        aria-valuemax={TOP}
+        aria-valuenow={value ?? undefined}
+        aria-valuetext={value === null ? 'Not chosen' : `${value} of ${TOP}`}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'increment' ? up() : down()
+        }
+        {...onKeys({
+          ArrowRight: up,
+          ArrowUp: up,
+          ArrowLeft: down,
+          ArrowDown: down,
+          Home: () => choose(1),
+          End: () => choose(TOP),
+        })}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderMove={follow}
+        onResponderRelease={follow}
+        style={styles.slider}
+      >
+        <View style={styles.steps}>
+          {MOOD_SCALE.map((score) => (
+            <View key={score} style={[styles.step, score === value && styles.raised]}>
+              <View style={styles.lane}>
+                <View
+                  style={[
+                    styles.bar,
+                    score === 1 && styles.firstBar,
+                    score === TOP && styles.lastBar,
+                    { backgroundColor: moodColors(score).fill },
+                  ]}
+                />
+                {score === value && (
+                  <View style={styles.thumb}>
+                    <MoodSwatch score={score} style={styles.thumbFill} />
+                  </View>
+                )}
+              </View>
+              <Text
+                variant="small"
+                tone={score === value ? 'text' : 'muted'}
+                allowFontScaling={false}
+                style={styles.tick}
+              >
+                {score}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+      <Row justify="space-between">
+        <Text variant="small" tone="muted">
+          Very low
+        </Text>
+        <Text variant="small" tone="muted">
+          Very good
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, size, spacing }) => ({
+  slider: {
+    cursor: 'pointer',
+    userSelect: 'none',
+    paddingBottom: spacing.xxs,
+    borderRadius: radii.cell,
+    outlineColor: colors.accent,
+    outlineOffset: 2,
+  },
+  // A touch is measured from the view that it lands on, so only the slider itself may take one.
+  steps: { flexDirection: 'row', gap: spacing.xxs, pointerEvents: 'none' },
+  step: { flex: 1, alignItems: 'center' },
+  raised: { zIndex: 1 },
+  lane: {
+    alignSelf: 'stretch',
+    height: size.primaryButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  bar: { alignSelf: 'stretch', height: 12, borderRadius: 2 },
+  firstBar: { borderTopLeftRadius: 6, borderBottomLeftRadius: 6 },
+  lastBar: { borderTopRightRadius: 6, borderBottomRightRadius: 6 },
+  thumb: {
+    position: 'absolute',
+    width: size.target,
+    height: size.target,
+    padding: 2,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+  thumbFill: { borderRadius: radii.pill },
+  // Ten numbers share one line, so they keep their size. The chosen score is shown large.
+  tick: { fontSize: 12, lineHeight: 16 },
+}));

@@ -1,0 +1,28 @@
+import type { Ref } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { makeStyles, useTheme, type ColorName, type TextVariant } from './theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: ColorName;
+  heading?: 1 | 2 | 3;
+  align?: 'left' | 'center' | 'right';
+  ref?: Ref<NativeText>;
+}
+
+export function Text({ variant = 'body', tone = 'text', heading, align, style, ...rest }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+      style={[styles.wraps, styles[variant], { color: colors[tone], textAlign: align }, style]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ type }) => ({
+  ...type,
+  wraps: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+}));
