@@ -1,0 +1,78 @@
+import type { Medication } from '../medications/schema';
+import type { Unit } from '../medications/terms';
+import { ascending } from '../order';
+import type { History } from '../records';
+import { addDays, type Day, type DayRange, eachDay, monthOf } from '../time/days';
+import { HOUR_MS, localTime, type Now, type TimeOfDay, toInstant } from '../time/wallClock';
+import { type ScheduledDose, scheduledOn } from './schedule';
+import type { Answer } from './schema';
+
+export const GRACE_MS = 3 * HOUR_MS;
+
+/** Unreadable: its answer may be in a stored row that no longer opens. */
+export type DoseStatus = 'pending' | 'taken' | 'skipped' | 'missed' | 'unreadable';
+
+export interface Dose {
+  medicationId: string;
+  day: Day;
+  time: TimeOfDay;
+  slot: string;
+  strength: string;
+  amount: number | null;
+  unit: Unit | null;
+  status: DoseStatus;
+  answer: Answer | null;
+}
+
+const byTime = ascending((dose: Dose) => dose.time);
+
+const isAnswerTo = (answer: Answer, dose: ScheduledDose) =>
+  answer.medicationId === dose.medicationId &&
+  !answer.unscheduled &&
+  (answer.slot === dose.slot || answer.time === dose.time);
+
+function toDose(facts: ScheduledDose | Answer, status: DoseStatus, answer: Answer | null): Dose {
+  const { medicationId, day, time, slot, strength, amount, unit } = facts;
+  return { medicationId, day, time, slot, strength, amount, unit, status, answer };
+}
+
+/**
+ * Every dose of these medications in a bounded range, oldest first. Pending and missed doses are
+ * worked out on each read, so neither a month away nor a wrong clock leaves a mark.
+ */
+export function dosesIn(
+  medications: readonly Medication[],
+  answers: History<Answer>,
+  range: DayRange,
+  now: Now,
+): Dose[] {
+  const wanted = new Set(medications.map(({ id }) => id));
+  const answersByDay = new Map<Day, Answer[]>();
+  for (const answer of answers.entries) {
+    if (!wanted.has(answer.medicationId)) continue;
+    const sameDay = answersByDay.get(answer.day);
+    if (sameDay) sameDay.push(answer);
+    else answersByDay.set(answer.day, [answer]);
+  }
+
+  const yesterday = addDays(now.day, -1);
+  function unansweredStatus(dose: ScheduledDose): DoseStatus {
+    if (dose.day > now.day) return 'pending';
+    if (dose.day >= yesterday && now.at < toInstant(localTime(dose), now.zone) + GRACE_MS) {
+      return 'pending';
+    }
+    return answers.unreadable.includes(monthOf(dose.day)) ? 'unreadable' : 'missed';
+  }
+
+  return eachDay(range).flatMap((day) => {
+    const given = answersByDay.get(day) ?? [];
+    const doses = given.map((answer) => toDose(answer, answer.outcome, answer));
+    for (const medication of medications) {
+      for (const dose of scheduledOn(medication, day)) {
+        if (given.some((answer) => isAnswerTo(answer, dose))) continue;
+        doses.push(toDose(dose, unansweredStatus(dose), null));
+      }
+    }
+    return doses.sort(byTime);
+  });
+}
