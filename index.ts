@@ -1,0 +1,6 @@
+// First, since it supplies TextDecoder and structuredClone on phones.
+import { registerRootComponent } from 'expo';
+import './src/shell/backgroundTasks';
+import { Root } from './src/shell/Root';
+
+registerRootComponent(Root);

@@ -1,0 +1,3 @@
+import type { CrashReports } from '@/ports/crashReports';
+
+export const crashReports: CrashReports = { available: false };

@@ -1,0 +1,4 @@
+import type { Documents } from '@/ports/documents';
+
+export const documents: Documents = { share: () => Promise.reject(new Error('Not built')) };
+export const sweepDocuments = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { VaultPorts } from '@/ports/vault';
+
+export const vaultPorts: VaultPorts = { crypto };

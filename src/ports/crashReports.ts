@@ -1,0 +1,4 @@
+export interface CrashReports {
+  /** False when the build was given no address to report to. */
+  available: boolean;
+}

@@ -1,0 +1,3 @@
+export interface Photos {
+  pick(source: 'camera' | 'library'): Promise<string | null>;
+}

@@ -1,0 +1,3 @@
+export interface TextReader {
+  recognize(imageUri: string): Promise<{ text: string }>;
+}

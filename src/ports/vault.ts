@@ -1,0 +1,3 @@
+export interface VaultPorts {
+  crypto: Pick<Crypto, 'subtle' | 'getRandomValues' | 'randomUUID'>;
+}

@@ -1,0 +1,13 @@
+import type { ScreenLoaders } from '../shared/navigation';
+
+declare module '../shared/navigation' {
+  interface Routes {
+    Backup: undefined;
+    Restore: undefined;
+  }
+}
+
+export const backupScreens: ScreenLoaders<'Backup' | 'Restore'> = {
+  Backup: async () => (await import('./BackupScreen')).BackupScreen,
+  Restore: async () => (await import('./RestoreScreen')).RestoreScreen,
+};

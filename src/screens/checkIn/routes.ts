@@ -1,0 +1,12 @@
+import type { Day } from '@/domain/time/days';
+import type { ScreenLoaders } from '../shared/navigation';
+
+declare module '../shared/navigation' {
+  interface Routes {
+    CheckIn: { day?: Day; score?: number } | undefined;
+  }
+}
+
+export const checkInScreens: ScreenLoaders<'CheckIn'> = {
+  CheckIn: async () => (await import('./CheckInScreen')).CheckInScreen,
+};

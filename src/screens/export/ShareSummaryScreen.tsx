@@ -1,0 +1,3 @@
+export function ShareSummaryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RawExportScreen() {
+  return null;
+}

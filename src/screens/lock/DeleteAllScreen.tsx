@@ -1,0 +1,3 @@
+export function DeleteAllScreen() {
+  return null;
+}

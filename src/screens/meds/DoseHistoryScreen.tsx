@@ -1,0 +1,3 @@
+export function DoseHistoryScreen() {
+  return null;
+}

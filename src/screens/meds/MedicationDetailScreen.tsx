@@ -1,0 +1,3 @@
+export function MedicationDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MedicationEditScreen() {
+  return null;
+}

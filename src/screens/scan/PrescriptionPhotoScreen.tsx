@@ -1,0 +1,3 @@
+export function PrescriptionPhotoScreen() {
+  return null;
+}

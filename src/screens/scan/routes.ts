@@ -1,0 +1,14 @@
+import type { ScreenLoaders } from '../shared/navigation';
+
+declare module '../shared/navigation' {
+  interface Routes {
+    Scan: { visitId?: string } | undefined;
+    PrescriptionPhoto: { id: string };
+  }
+}
+
+export const scanScreens: ScreenLoaders<'Scan' | 'PrescriptionPhoto'> = {
+  Scan: async () => (await import('./ScanScreen')).ScanScreen,
+  PrescriptionPhoto: async () =>
+    (await import('./PrescriptionPhotoScreen')).PrescriptionPhotoScreen,
+};

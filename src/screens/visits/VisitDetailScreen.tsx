@@ -1,0 +1,3 @@
+export function VisitDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VisitEditScreen() {
+  return null;
+}

@@ -1,0 +1,72 @@
+import type { ComponentType } from 'react';
+import { backupScreens } from '@/screens/backup/routes';
+import { checkInScreens } from '@/screens/checkIn/routes';
+import { exportScreens } from '@/screens/export/routes';
+import { helpScreens } from '@/screens/help/routes';
+import { importScreens } from '@/screens/import/routes';
+import { lockScreens } from '@/screens/lock/routes';
+import { medsScreens } from '@/screens/meds/routes';
+import { moreScreens } from '@/screens/more/routes';
+import { questionnairesScreens } from '@/screens/questionnaires/routes';
+import { remindersScreens } from '@/screens/reminders/routes';
+import { scanScreens } from '@/screens/scan/routes';
+import { searchScreens } from '@/screens/search/routes';
+import type { Routes, ScreenLoaders } from '@/screens/shared/navigation';
+import { visitsScreens } from '@/screens/visits/routes';
+import { lazyScreen } from './lazyScreen';
+
+const loaders: ScreenLoaders<Exclude<keyof Routes, 'Tabs'>> = {
+  ...checkInScreens,
+  ...helpScreens,
+  ...searchScreens,
+  ...visitsScreens,
+  ...medsScreens,
+  ...questionnairesScreens,
+  ...exportScreens,
+  ...scanScreens,
+  ...remindersScreens,
+  ...lockScreens,
+  ...backupScreens,
+  ...importScreens,
+  ...moreScreens,
+};
+
+export const stackScreens = new Map(
+  Object.entries(loaders).map(([name, load]) => [
+    name as keyof Routes,
+    lazyScreen(load as () => Promise<ComponentType<object>>),
+  ]),
+);
+
+export const lazyTabs = {
+  Visits: lazyScreen(async () => (await import('@/screens/visits/VisitsScreen')).VisitsScreen),
+  Meds: lazyScreen(async () => (await import('@/screens/meds/MedsScreen')).MedsScreen),
+  Mood: lazyScreen(async () => (await import('@/screens/mood/MoodScreen')).MoodScreen),
+  More: lazyScreen(async () => (await import('@/screens/more/MoreScreen')).MoreScreen),
+};
+
+/** Readies what is one tap from Today, a screen per idle moment. Returns a way to stop. */
+export function preloadWhenIdle() {
+  const waiting = [
+    stackScreens.get('CheckIn'),
+    ...Object.values(lazyTabs),
+    stackScreens.get('HelpNow'),
+  ];
+  let request = requestIdleCallback(loadNext);
+
+  function loadNext() {
+    waiting
+      .shift()
+      ?.preload()
+      .then(() => {
+        if (waiting.length > 0) request = requestIdleCallback(loadNext);
+      })
+      // Opening the screen tries again, and reports the fault if it lasts.
+      .catch(() => undefined);
+  }
+
+  return () => {
+    waiting.length = 0;
+    cancelIdleCallback(request);
+  };
+}
