@@ -68,4 +68,5 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['web/serviceWorker.js'], languageOptions: { globals: globals.serviceworker } },
 ]);

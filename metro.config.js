@@ -13,4 +13,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// A module runs when it is first used, not at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -31,6 +31,21 @@ function listen(handler) {
   });
 }
 
+/**
+ * @param {import('node:http').ServerResponse} response
+ * @param {string} pathname
+ */
+function setHeaders(response, pathname) {
+  // The one part of the policy that the page cannot state in its own meta tag.
+  response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
+  response.setHeader('X-Content-Type-Options', 'nosniff');
+  const isNamedByContent = /[0-9a-f]{32}/.test(pathname);
+  response.setHeader(
+    'Cache-Control',
+    isNamedByContent ? 'max-age=31536000, immutable' : 'no-cache',
+  );
+}
+
 /** Rejects if the port is taken, so that nobody waits for a build only to learn that. */
 export async function checkPort() {
   const server = await listen();
@@ -43,7 +58,7 @@ export async function serve() {
   const { default: sirv } = await import('sirv');
   const dist = fileURLToPath(new URL('../dist', import.meta.url));
   // `dev` looks files up at each request, so a rebuild needs no restart.
-  await listen(sirv(dist, { dev: true, etag: true }));
+  await listen(sirv(dist, { dev: true, etag: true, setHeaders }));
   console.log(`Mental Care Diary is at http://${HOST}:${chosenPort()}/`);
   console.log('Press Ctrl+C to stop. Your entries stay in the browser.');
 }

@@ -1,7 +1,4 @@
-import { ensurePackages } from './lib/packages.mjs';
-import { main, runExpo } from './lib/run.mjs';
+import { buildSite, ensureSite } from './build/site.mjs';
+import { main } from './lib/run.mjs';
 
-main(async () => {
-  await ensurePackages();
-  await runExpo(['export', '--platform', 'web']);
-});
+main(process.argv.includes('--if-needed') ? ensureSite : buildSite);

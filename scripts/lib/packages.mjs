@@ -1,8 +1,6 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { readJson } from './files.mjs';
 import { inRoot, progress, run } from './run.mjs';
-
-/** @param {string} file */
-const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
 
 function isInstalled() {
   // npm writes this file last, so an install that was cut short does not have it.

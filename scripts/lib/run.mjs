@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { readJson } from './files.mjs';
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -48,8 +48,8 @@ export function run(command, args, { env, ...options } = {}) {
  * @param {Parameters<typeof run>[2]} [options]
  */
 export function runTool(name, args, options) {
-  const { bin } = JSON.parse(readFileSync(inRoot('node_modules', name, 'package.json'), 'utf8'));
-  const file = typeof bin === 'string' ? bin : String(Object.values(bin)[0]);
+  const { bin } = readJson(inRoot('node_modules', name, 'package.json'));
+  const file = typeof bin === 'string' ? bin : (bin[name] ?? Object.values(bin)[0]);
   return run(process.execPath, [inRoot('node_modules', name, file), ...args], options);
 }
 
