@@ -44,11 +44,11 @@ export function App({ ports }: { ports: Ports }) {
                 <DiaryProvider diary={diary}>
                   <CrashReporting />
                   <CrashBoundary onReset={startAtToday}>
-                    <ToastProvider>
-                      <DialogProvider>
+                    <DialogProvider>
+                      <ToastProvider>
                         <Navigation bookmark={bookmark} />
-                      </DialogProvider>
-                    </ToastProvider>
+                      </ToastProvider>
+                    </DialogProvider>
                   </CrashBoundary>
                 </DiaryProvider>
               )}

@@ -33,7 +33,11 @@ export interface Bookmark {
 export function Navigation({ bookmark }: { bookmark: Bookmark }) {
   const { colors, dark } = useTheme();
   const [initialState] = useState(() => bookmark.read());
-  useEffect(() => preloadWhenIdle(), []);
+  useEffect(() => {
+    const preloading = new AbortController();
+    void preloadWhenIdle(preloading.signal);
+    return () => preloading.abort();
+  }, []);
 
   return (
     <NavigationContainer

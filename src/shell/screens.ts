@@ -12,6 +12,7 @@ import { remindersScreens } from '@/screens/reminders/routes';
 import { scanScreens } from '@/screens/scan/routes';
 import { searchScreens } from '@/screens/search/routes';
 import type { Routes, ScreenLoaders } from '@/screens/shared/navigation';
+import { idle } from '@/screens/shared/idle';
 import { visitsScreens } from '@/screens/visits/routes';
 import { lazyScreen } from './lazyScreen';
 
@@ -45,28 +46,17 @@ export const lazyTabs = {
   More: lazyScreen(async () => (await import('@/screens/more/MoreScreen')).MoreScreen),
 };
 
-/** Readies what is one tap from Today, a screen per idle moment. Returns a way to stop. */
-export function preloadWhenIdle() {
-  const waiting = [
+/** Readies what is one tap from Today, a screen per idle moment. */
+export async function preloadWhenIdle(signal: AbortSignal) {
+  const near = [
     stackScreens.get('CheckIn'),
     ...Object.values(lazyTabs),
     stackScreens.get('HelpNow'),
   ];
-  let request = requestIdleCallback(loadNext);
-
-  function loadNext() {
-    waiting
-      .shift()
-      ?.preload()
-      .then(() => {
-        if (waiting.length > 0) request = requestIdleCallback(loadNext);
-      })
-      // Opening the screen tries again, and reports the fault if it lasts.
-      .catch(() => undefined);
+  for (const screen of near) {
+    await idle();
+    if (signal.aborted) return;
+    // Opening the screen tries again, and reports the fault if it lasts.
+    await screen?.preload().catch(() => undefined);
   }
-
-  return () => {
-    waiting.length = 0;
-    cancelIdleCallback(request);
-  };
 }

@@ -13,6 +13,8 @@ export interface StoredSettings extends Settings {
   crashReports: { on: boolean };
   /** The time zone that the person last knew their doses to follow. */
   zone: string;
+  /** The damaged rows that the person has been told of. */
+  damageSeen: RowName[];
 }
 
 export type RecordKind = keyof StoredRecords;

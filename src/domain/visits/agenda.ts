@@ -2,8 +2,8 @@ import type { CheckIn } from '../checkIns/schema';
 import { ascending } from '../order';
 import { linesOf } from '../text/words';
 import { type LocalTime, localTime, type Now, toLocalTime } from '../time/wallClock';
-import type { Question, Visit } from './schema';
-import { heldVisits, previousVisit } from './visits';
+import type { Visit } from './schema';
+import { hasPassed, haveSameLabel } from './visits';
 
 export interface AgendaItem {
   text: string;
@@ -12,39 +12,32 @@ export interface AgendaItem {
   carriedFrom?: Visit;
 }
 
-interface Sources {
-  visits: readonly Visit[];
-  questions: readonly Question[];
-}
-
-/** The noted questions that joined a visit or, given none, those still waiting for a booking. */
-export function questionsFor({ visits, questions }: Sources, visit?: Visit): Question[] {
-  if (questions.length === 0) return [];
-  const held = heldVisits(visits);
-  return questions
-    .filter(({ askedAt }) => held.find((each) => localTime(each) > askedAt)?.id === visit?.id)
-    .sort(ascending(({ askedAt }) => askedAt));
-}
-
-const ownLines = (sources: Sources, visit: Visit) => [
-  ...linesOf(visit.prepNotes),
-  ...questionsFor(sources, visit).map(({ text }) => text),
-];
-
-/** What to raise at a visit: its own lines, then those left unticked at the visit before. */
-export function agendaOf(sources: Sources, visit: Visit, now: Now): AgendaItem[] {
-  const own = new Set(ownLines(sources, visit));
+/**
+ * What to raise at a visit: its own lines, then those that earlier visits with the same label left
+ * unticked. A line goes on from visit to visit until it is ticked or let go.
+ */
+export function agendaOf(visits: readonly Visit[], visit: Visit, now: Now): AgendaItem[] {
+  const own = new Set(linesOf(visit.prepNotes));
   const item = (text: string) => ({ text, ticked: visit.ticked.includes(text) });
-  const previous = visit.cancelled ? undefined : previousVisit(sources.visits, visit, now);
-  if (!previous) return [...own].map(item);
+  const carried = [...leftOverFor(visits, visit, now)]
+    .filter(([text]) => !own.has(text) && !visit.letGo.includes(text))
+    .map(([text, carriedFrom]) => ({ ...item(text), carriedFrom }));
+  return [...[...own].map(item), ...carried];
+}
 
-  const leftOver = new Set(
-    ownLines(sources, previous).filter((text) => !own.has(text) && !previous.ticked.includes(text)),
-  );
-  return [
-    ...[...own].map(item),
-    ...[...leftOver].map((text) => ({ ...item(text), carriedFrom: previous })),
-  ];
+function leftOverFor(visits: readonly Visit[], visit: Visit, now: Now) {
+  const leftOver = new Map<string, Visit>();
+  const earlier = visits
+    .filter((other) => localTime(other) < localTime(visit) && haveSameLabel(other, visit))
+    .sort(ascending(localTime));
+  const anotherComesFirst = earlier.some((other) => !other.cancelled && !hasPassed(other, now));
+  if (visit.cancelled || anotherComesFirst) return leftOver;
+
+  for (const other of earlier) {
+    for (const line of linesOf(other.prepNotes)) leftOver.set(line, other);
+    for (const line of [...other.ticked, ...other.letGo]) leftOver.delete(line);
+  }
+  return leftOver;
 }
 
 /** The marked check-ins made after one visit and before the next. Either end may be open. */

@@ -27,12 +27,14 @@ export const visitSchema = z.object({
   ...visitRecordSchema.shape,
   /** Ticked lines, by their text, so that a tick follows its line through an edit. */
   ticked: z.array(z.string()),
+  /** Lines carried over from earlier visits that the person no longer wants to raise. */
+  letGo: z.array(z.string()),
   cancelled: z.boolean(),
   createdAt: epochMs,
   updatedAt: epochMs,
 });
 
-/** A question noted while no visit was booked. It joins the first visit after `askedAt`. */
+/** A question noted while no visit was booked. It moves into the next one that is. */
 export const questionSchema = z.object({
   id,
   text: text(VISIT_LIMITS.question).refine((typed) => typed.trim() !== '', 'Write a question'),

@@ -29,7 +29,16 @@ export const heldVisits = (visits: readonly Visit[]) =>
 export const nextVisit = (visits: readonly Visit[], now: Now) =>
   heldVisits(visits.filter((visit) => visitStatus(visit, now) === 'upcoming'))[0];
 
-/** "Dr. Lee" and "dr lee" are one clinician. */
+/** The newest visit that awaits its record, unless a later one with its label has been recorded. */
+export function visitToRecord(visits: readonly Visit[], now: Now): Visit | undefined {
+  const held = heldVisits(visits);
+  const index = held.findLastIndex((visit) => visitStatus(visit, now) === 'awaiting_record');
+  const visit = held[index];
+  const isOvertaken = (later: Visit) => visit && isRecorded(later) && haveSameLabel(later, visit);
+  return held.slice(index + 1).some(isOvertaken) ? undefined : visit;
+}
+
+/** "St. Mary's" and "st mary’s" are one clinic. */
 export const labelKey = (label: string) => fold(label).replace(/[\s.,]/g, '');
 
 export const haveSameLabel = (a: Visit, b: Visit) =>
@@ -41,4 +50,12 @@ export function previousVisit(visits: readonly Visit[], visit: Visit, now: Now):
     (other) =>
       localTime(other) < localTime(visit) && hasPassed(other, now) && haveSameLabel(other, visit),
   );
+}
+
+/** The last few labels in use, newest first. */
+export function recentLabels(visits: readonly Visit[]): string[] {
+  const labels = heldVisits(visits)
+    .map(({ label }) => label)
+    .filter(Boolean);
+  return [...new Set(labels.reverse())].slice(0, 3);
 }

@@ -3,11 +3,14 @@ import type { ScreenLoaders } from '../shared/navigation';
 declare module '../shared/navigation' {
   interface Routes {
     VisitDetail: { id: string };
+    /** `afterVisitId` books a follow-up with that visit's label. */
     VisitEdit: { id?: string; afterVisitId?: string } | undefined;
+    AddQuestion: { visitId?: string };
   }
 }
 
-export const visitsScreens: ScreenLoaders<'VisitDetail' | 'VisitEdit'> = {
+export const visitsScreens: ScreenLoaders<'VisitDetail' | 'VisitEdit' | 'AddQuestion'> = {
   VisitDetail: async () => (await import('./VisitDetailScreen')).VisitDetailScreen,
   VisitEdit: async () => (await import('./VisitEditScreen')).VisitEditScreen,
+  AddQuestion: async () => (await import('./AddQuestionScreen')).AddQuestionScreen,
 };
