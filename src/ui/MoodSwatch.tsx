@@ -2,11 +2,18 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from './Text';
 import { makeStyles, moodColors } from './theme';
 
-export function MoodSwatch({ score, style }: { score: number; style?: StyleProp<ViewStyle> }) {
+interface Props {
+  score: number;
+  /** The text beside it gives the score, so screen readers skip it. */
+  decorative?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MoodSwatch({ score, decorative, style }: Props) {
   const styles = useStyles();
   const { fill, text } = moodColors(score);
   return (
-    <View style={[styles.swatch, { backgroundColor: fill }, style]}>
+    <View aria-hidden={decorative} style={[styles.swatch, { backgroundColor: fill }, style]}>
       <Text variant="headline" style={{ color: text }}>
         {score}
       </Text>

@@ -1,5 +1,6 @@
 import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { characterCount } from '@/domain/text/characters';
 import { FieldNotes } from './FieldNotes';
 import { useFieldStyles } from './fieldStyles';
 import { PrivateInput, type PrivateInputProps } from './PrivateInput';
@@ -40,7 +41,7 @@ export function TextField({
   const field = useFieldStyles();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
-  const length = Array.from(input.value).length;
+  const length = characterCount(input.value);
   const counted = limit !== undefined && (input.multiline || length >= limit * 0.8);
   const flagged = !!error || doubtful;
   return (

@@ -23,3 +23,6 @@ export const checkInSchema = z.object({
 });
 
 export type CheckIn = z.infer<typeof checkInSchema>;
+
+/** What the person gives. */
+export type CheckInAnswers = Omit<CheckIn, 'updatedAt' | 'importId'>;
