@@ -1,0 +1,198 @@
+import {
+  isAny,
+  isMoment,
+  isTiming,
+  sameUnit,
+  toClauses,
+  withBareAmounts,
+  withoutWarnings,
+  type Clause,
+} from './clauses';
+import { toPhrases } from './grammar';
+import type { Term } from './terms';
+
+/** What directions say. Null always means that the text supports no single value. */
+export interface Directions {
+  amount: number | null;
+  /** A unit term of the vocabulary, such as `tablet` or `ml`. */
+  unit: string | null;
+  timesPerDay: number | null;
+  everyNDays: number | null;
+  asNeeded: boolean;
+  /** The doses of a day, when the text places every one of them. */
+  moments: Moment[];
+  /** Doses are spread round the clock, as in "every 8 hours". */
+  evenlySpaced: boolean;
+  /** Sunday is 0. Empty when no day is named. */
+  weekdays: number[];
+  durationDays: number | null;
+}
+
+interface Moment {
+  minuteOfDay: number | null;
+  amount: number | null;
+}
+
+const UNREAD: Directions = {
+  amount: null,
+  unit: null,
+  timesPerDay: null,
+  everyNDays: null,
+  asNeeded: false,
+  moments: [],
+  evenlySpaced: false,
+  weekdays: [],
+  durationDays: null,
+};
+
+const has = (terms: Term[], ...kinds: string[]) => terms.some((one) => isAny(one, ...kinds));
+const valuesOf = (terms: Term[], kind: string) => [
+  ...new Set(terms.filter((one) => one.kind === kind).map(({ value }) => value)),
+];
+const single = (values: (number | null)[]) => (new Set(values).size === 1 && values[0]) || null;
+
+/** A taper, a loading dose or a planned step: no one schedule describes it. */
+function changesOverTime(terms: Term[], clauses: Clause[]): boolean {
+  const after = (kind: string) => {
+    const at = terms.findIndex((one) => isAny(one, kind));
+    return at < 0 ? [] : terms.slice(at + 1);
+  };
+  const amounts = clauses.flatMap(({ amount }) => (amount ? [amount.value] : []));
+  const [next, afterNext] = after('adjust');
+  return (
+    has(terms, 'taper') ||
+    after('then').some((one) => isTiming(one) || isAny(one, 'amount', 'needed', 'adjust')) ||
+    // "To reduce cholesterol" is a reason, and "reduce to 1" a step.
+    (!!next && (!isAny(next, 'word') || isAny(afterNext, 'to', 'number', 'amount'))) ||
+    (has(terms, 'first') && amounts.length > 1) ||
+    clauses.filter((clause) => has(clause.terms, 'duration')).length > 1 ||
+    (new Set(amounts).size > 1 && valuesOf(terms, 'interval').some((days) => days !== 1))
+  );
+}
+
+/** "In the evening at bedtime" and "every morning at 7am" name one moment twice. */
+const SAME_MOMENT_MINUTES = 3 * 60;
+
+function momentsOf({ terms, amount }: Clause): Moment[] {
+  const named: Term[] = [];
+  terms.forEach((current, at) => {
+    if (!isMoment(current)) return;
+    const before = terms[at - 1];
+    const repeats =
+      isMoment(before) &&
+      (isAny(before, 'part') || isAny(current, 'part')) &&
+      Math.abs((before?.value ?? 0) - (current.value ?? before?.value ?? 0)) <= SAME_MOMENT_MINUTES;
+    if (repeats && isAny(before, 'clock')) return;
+    if (repeats) named.pop();
+    named.push(current);
+  });
+  return named.map(({ value }) => ({ minuteOfDay: value, amount: amount?.value ?? null }));
+}
+
+function distinctMoments(clauses: Clause[]): Moment[] {
+  const byMinute = new Map<number | null, Moment>();
+  for (const moment of clauses.flatMap(momentsOf)) {
+    const { amount } = byMinute.get(moment.minuteOfDay) ?? moment;
+    byMinute.set(moment.minuteOfDay, { ...moment, amount: single([amount, moment.amount]) });
+  }
+  return [...byMinute.values()];
+}
+
+/** "Once a day or twice a day", "qd-bid". */
+function offersChoice(terms: Term[]): boolean {
+  return terms.some((current, at) => {
+    const [before, after] = [terms[at - 1], terms[at + 1]];
+    if (!isTiming(before)) return false;
+    if (isAny(current, 'to', '-', '/')) return isAny(after, 'count');
+    if (!isAny(current, 'or')) return false;
+    return isTiming(after) || (isAny(after, 'amount') && isTiming(terms[at + 2]));
+  });
+}
+
+function dosesPerDay(terms: Term[], clauses: Clause[]): number | null {
+  const counts = valuesOf(terms, 'count');
+  const named = distinctMoments(clauses).length;
+  const timed = clauses.filter((clause) => clause.terms.some(isTiming));
+
+  if (timed.length === 0 || offersChoice(terms)) return null;
+  if (timed.length > 1 && !timed.every((clause) => clause.terms.some(isMoment))) {
+    const each = timed.map((clause) => dosesPerDay(clause.terms, [clause]));
+    if (has(terms, 'weekday')) return single(each);
+    if (timed.slice(1).every(({ added }) => added)) {
+      return each.reduce((sum, count) => sum && count && sum + count);
+    }
+    return single(timed.map(({ amount }) => amount?.value ?? null)) && single(each);
+  }
+  if (counts.length > 0) {
+    const count = single(counts);
+    const extra = terms.some(
+      (one, at) => isAny(one, 'and') && isAny(terms[at - 1], 'interval') && isMoment(terms[at + 1]),
+    );
+    if (extra) return count && count + named;
+    const withMealsToo = has(terms, 'meals') && named === 1 && count !== 4;
+    return count && named <= count && !withMealsToo ? count : null;
+  }
+  if (has(terms, 'divided', 'ceiling')) return null;
+  return has(terms, 'meals') && has(terms, 'and') && named === 1 ? null : Math.max(named, 1);
+}
+
+function daysBetween(terms: Term[], weekdays: number[]): number | null {
+  const intervals = valuesOf(terms, 'interval');
+  if (has(terms, 'except') || weekdays.length > 1) return null;
+  if (weekdays.length === 1) {
+    const longer = intervals.filter((days) => days !== 1);
+    return longer.length > 0 ? single(longer) : 7;
+  }
+  if (intervals.length > 0) return single(intervals);
+  return terms.some(isMoment) ? 1 : null;
+}
+
+const whole = (value: number | null) => (Number.isInteger(value) ? value : null);
+
+export function readDirections(text: string): Directions {
+  const terms = withBareAmounts(withoutWarnings(toPhrases(text)));
+  const clauses = toClauses(terms);
+  if (changesOverTime(terms, clauses)) return UNREAD;
+
+  const amounts = clauses.flatMap(({ amount }) => amount ?? []);
+  const [first] = amounts;
+  const comparable = !!first && !has(terms, 'divided') && amounts.every((a) => sameUnit(first, a));
+  const dose = {
+    ...UNREAD,
+    amount: comparable ? single(amounts.map(({ value }) => value)) : null,
+    unit: (comparable && amounts.find(({ unit }) => unit)?.unit) || null,
+    durationDays: whole(single(valuesOf(terms, 'duration'))),
+  };
+
+  if (has(terms, 'needed')) {
+    // "One at night and one more if needed" is neither a plain schedule nor plainly as needed.
+    const [regular, extra] = clauses.filter(({ amount }) => amount);
+    const mixed = extra && regular?.terms.some(isTiming) && !has(regular.terms, 'needed');
+    return mixed ? UNREAD : { ...dose, asNeeded: true };
+  }
+
+  const timesPerDay = whole(dosesPerDay(terms, clauses));
+  const moments = distinctMoments(clauses);
+  const weekdays = valuesOf(terms, 'weekday').flatMap((day) => day ?? []);
+  const everyWeek = valuesOf(terms, 'interval').every((days) => days === null || days <= 7);
+  return {
+    ...dose,
+    timesPerDay,
+    everyNDays: whole(daysBetween(terms, weekdays)),
+    moments: (moments.length === timesPerDay ? moments : []).map((moment) =>
+      comparable ? moment : { ...moment, amount: null },
+    ),
+    evenlySpaced: terms.some(({ kind, unit }) => kind === 'count' && unit === 'hour'),
+    weekdays: everyWeek && !has(terms, 'except') ? weekdays.sort((a, b) => a - b) : [],
+  };
+}
+
+/** Whether a piece of a page says anything about how to take a medicine. */
+export function soundsLikeDirections(text: string): boolean {
+  const terms = withoutWarnings(toPhrases(text));
+  return (
+    isAny(terms[0], 'take', 'then') ||
+    terms.some(isTiming) ||
+    has(terms, 'needed', 'directed', 'taper', 'adjust', 'duration', 'except')
+  );
+}

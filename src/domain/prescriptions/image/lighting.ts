@@ -1,0 +1,75 @@
+import { paint, pixel, sample, WHITE, type Grey } from './grey';
+
+/** The paper is estimated on a copy this many pixels long, since light changes slowly. */
+const COARSE_SIDE = 270;
+const PAPER_RADIUS = 6;
+const GROUND_RADIUS = 11;
+/** Differences from the paper below this share are grain, and above the other they are full ink. */
+const GRAIN = 0.08;
+const FULL_INK = 0.7;
+/** Keeps the grain of a dark table top from being raised to the strength of ink. */
+const DIMMEST_PAPER = 70;
+
+function coarse(image: Grey) {
+  const step = Math.ceil(Math.max(image.width, image.height) / COARSE_SIDE);
+  const small = paint(Math.ceil(image.width / step), Math.ceil(image.height / step), (x, y) => {
+    let sum = 0;
+    for (let dy = 0; dy < step; dy++) {
+      for (let dx = 0; dx < step; dx++) sum += pixel(image, x * step + dx, y * step + dy);
+    }
+    return sum / step ** 2;
+  });
+  const enlarge = (from: Grey, x: number, y: number) =>
+    sample(from, (x + 0.5) / step - 0.5, (y + 0.5) / step - 0.5);
+  return { small, enlarge };
+}
+
+function spread(image: Grey, pick: (a: number, b: number) => number): Grey {
+  const along = (from: Grey, dx: number, dy: number) =>
+    paint(from.width, from.height, (x, y) => {
+      let best = pixel(from, x, y);
+      for (let k = -PAPER_RADIUS; k <= PAPER_RADIUS; k++) {
+        best = pick(best, pixel(from, x + k * dx, y + k * dy));
+      }
+      return best;
+    });
+  return along(along(image, 1, 0), 0, 1);
+}
+
+function localMedian(image: Grey): Grey {
+  const counts = new Uint16Array(WHITE + 1);
+  return paint(image.width, image.height, (x, y) => {
+    counts.fill(0);
+    for (let dy = -GROUND_RADIUS; dy <= GROUND_RADIUS; dy += 2) {
+      for (let dx = -GROUND_RADIUS; dx <= GROUND_RADIUS; dx += 2) {
+        const level = pixel(image, x + dx, y + dy);
+        counts[level] = (counts[level] ?? 0) + 1;
+      }
+    }
+    let remaining = (GROUND_RADIUS + 1) ** 2 / 2;
+    return counts.findIndex((count) => (remaining -= count) <= 0);
+  });
+}
+
+const inked = (contrast: number) => WHITE * (1 - (contrast - GRAIN) / (FULL_INK - GRAIN));
+
+/** Dark print on even white, whatever shadow lay across the paper. */
+export function darkInk(image: Grey): Grey {
+  const { small, enlarge } = coarse(image);
+  const paper = spread(spread(small, Math.max), Math.min);
+  return paint(image.width, image.height, (x, y) => {
+    const light = enlarge(paper, x, y);
+    return inked((light - pixel(image, x, y)) / Math.max(light, DIMMEST_PAPER));
+  });
+}
+
+/** Whatever differs from its ground turns dark, so white print on a coloured carton is read too. */
+export function anyInk(image: Grey): Grey {
+  const { small, enlarge } = coarse(image);
+  const ground = localMedian(small);
+  return paint(image.width, image.height, (x, y) => {
+    const around = enlarge(ground, x, y);
+    const here = pixel(image, x, y);
+    return inked(Math.abs(around - here) / Math.max(around, here, DIMMEST_PAPER));
+  });
+}

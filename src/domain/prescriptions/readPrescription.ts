@@ -1,0 +1,130 @@
+import type { Unit } from '../medications/terms';
+import { Refusal } from '../refusal';
+import type { Day } from '../time/days';
+import { readDirections } from './directions/readDirections';
+import { readEndDate, readIssueDate } from './label/dates';
+import { findMentions, type Mention } from './label/mentions';
+import { looksLikeOtherPage } from './label/pageKind';
+import { firstWord, passagesFor, type Passage } from './label/passages';
+import { readForm, readSupply } from './label/supply';
+import { FORMS, mentionsAny } from './label/words';
+import {
+  frameAround,
+  type Frame,
+  type RecognisedLine,
+  type RecognisedText,
+  type Span,
+} from './recognised';
+import { toRows } from './rows';
+
+export const TEXT_LIMIT = 100_000;
+
+export type CandidateField = 'name' | 'strength' | 'instructions';
+
+/** A medication that a page seems to name. A field that was not read for certain is empty. */
+export interface Candidate extends Record<CandidateField, string> {
+  /** For each field in doubt, the words that it came from. They may be none. */
+  doubts: Partial<Record<CandidateField, string>>;
+  form: Unit | null;
+  supply: number | null;
+  endDate: Day | null;
+  /** Where it is on the photo. */
+  frame: Frame | null;
+}
+
+export interface Reading {
+  candidates: Candidate[];
+  issuedOn: Day | null;
+}
+
+interface Entry extends Mention {
+  passages: Passage[];
+  instructions: string;
+  /** The page from this mention to the next one. */
+  section: string;
+}
+
+/** "50 mg" makes a medicine on its own. Grams, or anything on a receipt, need more to go on. */
+function isMedicine({ strength, instructions, tail }: Entry, lead: string, otherPage: boolean) {
+  const { amount, timesPerDay, asNeeded } = readDirections(instructions);
+  const timed = timesPerDay !== null || asNeeded;
+  const hasForm = mentionsAny(`${lead} ${tail.text}`, FORMS);
+  if (otherPage) return timed && (amount !== null || hasForm || strength?.kind === 'sure');
+  return timed || hasForm || !['weak', 'volume'].includes(strength?.kind ?? '');
+}
+
+function toCandidate(entry: Entry, lead: string, rows: RecognisedLine[]): Candidate {
+  const { name, strength, passages, instructions, section } = entry;
+  const unsureIn = ({ row, start, end }: Span & { row: number }) =>
+    (rows[row]?.unsure ?? [])
+      .filter((span) => span.start < end && span.end > start)
+      .map((span) => rows[row]?.text.slice(span.start, span.end))
+      .join(' ');
+
+  const doubts: Candidate['doubts'] = {};
+  if (unsureIn(name)) doubts.name = name.text;
+  if (!strength || !['sure', 'weak'].includes(strength.kind) || unsureIn(strength)) {
+    doubts.strength = strength?.text ?? '';
+  }
+  if (passages.some((passage) => /\d/.test(unsureIn(passage)))) doubts.instructions = instructions;
+
+  const places = [name, strength ?? name, ...passages];
+  return {
+    name: name.text,
+    strength: doubts.strength === undefined && strength ? strength.text : '',
+    instructions: doubts.instructions ? '' : instructions,
+    doubts,
+    form: readForm(`${lead} ${section}`),
+    supply: readSupply(section, lead),
+    endDate: readEndDate(section),
+    frame: frameAround(places.map(({ row }) => rows[row]?.frame)) ?? null,
+  };
+}
+
+/** Labels print a medicine twice. It is the same one unless its strength or directions differ. */
+function withoutRepeats(candidates: Candidate[]): Candidate[] {
+  const kept = new Map<string, Candidate>();
+  const measured = new Set(candidates.map(({ name, strength }) => strength && firstWord(name)));
+  for (const candidate of candidates) {
+    const { name, strength, instructions } = candidate;
+    if (!strength && !instructions && measured.has(firstWord(name))) continue;
+    const key = `${firstWord(name)} ${(strength || name).toLowerCase().replaceAll(' ', '')}`;
+    const earlier = kept.get(key);
+    if (!earlier || (!earlier.instructions && instructions)) kept.set(key, candidate);
+    else if (instructions && instructions !== earlier.instructions) {
+      kept.set(`${key} ${instructions}`, candidate);
+    }
+  }
+  return [...kept.values()];
+}
+
+const LEAD_LENGTH = 16;
+
+export function readPrescription(page: RecognisedText): Reading {
+  if (page.text.length > TEXT_LIMIT) {
+    throw new Refusal('A scan can hold up to 100,000 characters. Crop it to the medications.');
+  }
+  const rows = toRows(page).filter(({ text }) => text.trim());
+  const lines = rows.map(({ text }) => text);
+  const text = lines.join('\n');
+  let length = 0;
+  const rowStarts = lines.map((line) => (length += line.length + 1) - line.length - 1);
+  const offsetOf = ({ name }: Mention) => (rowStarts[name.row] ?? 0) + name.start;
+
+  const mentions = findMentions(lines);
+  const otherPage = looksLikeOtherPage(text);
+  const candidates = passagesFor(lines, mentions).flatMap((passages, at) => {
+    const [mention, next] = [mentions[at], mentions[at + 1]];
+    if (!mention) return [];
+    const { row, start } = mention.name;
+    const lead = lines[row]?.slice(Math.max(0, start - LEAD_LENGTH), start) ?? '';
+    const entry = {
+      ...mention,
+      passages,
+      instructions: passages.map((passage) => passage.text.replace(/\s+/g, ' ')).join(' '),
+      section: text.slice(offsetOf(mention), next && rowStarts[next.name.row]) || mention.tail.text,
+    };
+    return isMedicine(entry, lead, otherPage) ? toCandidate(entry, lead, rows) : [];
+  });
+  return { candidates: withoutRepeats(candidates), issuedOn: readIssueDate(text) };
+}
