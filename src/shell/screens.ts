@@ -14,7 +14,7 @@ import { searchScreens } from '@/screens/search/routes';
 import type { Routes, ScreenLoaders } from '@/screens/shared/navigation';
 import { idle } from '@/screens/shared/idle';
 import { visitsScreens } from '@/screens/visits/routes';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen } from '@/screens/shared/lazyScreen';
 
 const loaders: ScreenLoaders<Exclude<keyof Routes, 'Tabs'>> = {
   ...checkInScreens,
