@@ -14,6 +14,16 @@ const uncompiled = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${uncompiled.join('|')})`];
 
+/** @param {'unit' | 'release'} folder */
+const node = (folder) => ({
+  displayName: folder,
+  testEnvironment: 'node',
+  roots,
+  transformIgnorePatterns,
+  testMatch: [`<rootDir>/test/${folder}/**/*.test.ts`],
+  moduleNameMapper: alias,
+});
+
 /** @param {'ios' | 'android'} platform */
 const phone = (platform) => ({
   displayName: platform,
@@ -33,16 +43,5 @@ const phone = (platform) => ({
 module.exports = {
   // A guard against hangs only: the first test of a file also pays for compiling the app.
   testTimeout: 180_000,
-  projects: [
-    {
-      displayName: 'unit',
-      testEnvironment: 'node',
-      roots,
-      transformIgnorePatterns,
-      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
-      moduleNameMapper: alias,
-    },
-    phone('ios'),
-    phone('android'),
-  ],
+  projects: [node('unit'), phone('ios'), phone('android'), node('release')],
 };

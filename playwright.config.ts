@@ -1,9 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, phone } from './test/e2e/support/browser';
+import { launchOptions, phone, testPort } from './test/e2e/support/browser';
 
-// Not the port of `npm start`, so that tests can run beside a diary in use.
-const port = process.env.PORT ?? '8643';
-const baseURL = `http://127.0.0.1:${port}/`;
+const baseURL = `http://127.0.0.1:${testPort}/`;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -14,5 +12,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: { ...phone, baseURL, launchOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
-  webServer: { command: 'node bin/mental-care-diary.mjs', env: { PORT: port }, url: baseURL },
+  webServer: { command: 'node bin/mental-care-diary.mjs', env: { PORT: testPort }, url: baseURL },
 });

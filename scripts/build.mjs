@@ -1,4 +1,4 @@
-import { buildSite, ensureSite } from './build/site.mjs';
+import { buildSite } from './build/site.mjs';
 import { main } from './lib/run.mjs';
 
-main(process.argv.includes('--if-needed') ? ensureSite : buildSite);
+main(buildSite);

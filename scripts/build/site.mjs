@@ -10,7 +10,7 @@ import { finishPage } from './page.mjs';
 const SOURCE_FOLDERS = ['src', 'public', 'web', 'scripts/build'];
 const SOURCE_FILES = [
   'index.ts',
-  'app.json',
+  'app.config.ts',
   'babel.config.js',
   'metro.config.js',
   'package-lock.json',
