@@ -5,7 +5,7 @@ const LAYERS = {
   report: ['domain'],
   diary: ['domain', 'ports'],
   platform: ['domain', 'ports'],
-  ui: [],
+  ui: ['domain/text'],
   screens: ['domain', 'ports', 'report', 'diary', 'ui'],
   shell: ['domain', 'ports', 'diary', 'platform', 'ui', 'screens'],
 };
@@ -37,6 +37,11 @@ const rules = [
     name: 'rules-know-nothing-of-react',
     from: { path: '^src/(domain|report|diary)/' },
     to: { path: packages('@?react[^/]*', 'expo') },
+  },
+  {
+    name: 'zod-is-configured-first',
+    from: { pathNot: '^src/domain/zod\\.ts$' },
+    to: { path: packages('zod'), dependencyTypesNot: ['type-only'] },
   },
   {
     name: 'nothing-from-tests-or-tools',

@@ -8,7 +8,6 @@ const uncompiled = [
   '@react-navigation',
   '@sentry/react-native',
   'standard-navigation',
-  'iconv-lite',
   'echarts',
   'zrender',
 ];

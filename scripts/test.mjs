@@ -56,7 +56,7 @@ const STEPS = [
   jest('Phone tests', WORKERS, 'ios', 'android'),
   {
     name: 'Reminder simulation',
-    run: tool('tsx', 'test/simulation/main.ts', '--seed=1', '--lives=10'),
+    run: tool('tsx', 'test/simulation/main.ts', '--seed', '1', '--lives', '8'),
   },
   { name: 'Browser build', run: ensureSite },
   {

@@ -32,3 +32,18 @@ addEventListener('message', (event) => {
 
 // The first visit works offline too, without a reload.
 clientsClaim();
+
+// Reminders are shown through this worker, so their taps arrive here. Only a page can act on one.
+async function passOnTap({ action, notification }) {
+  const windows = await clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const pages = windows.filter(({ url }) => url.startsWith(registration.scope));
+  const tap = { action, id: notification.tag, deliveredAt: notification.timestamp };
+  for (const page of pages) page.postMessage({ type: 'notificationclick', ...tap });
+  if (pages.length === 0) await clients.openWindow(registration.scope);
+  else if (!action) await pages[0].focus();
+}
+
+addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(passOnTap(event));
+});
