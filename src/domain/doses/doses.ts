@@ -1,5 +1,6 @@
 import type { Medication } from '../medications/schema';
 import type { Unit } from '../medications/terms';
+import { currentVersion } from '../medications/versions';
 import { ascending } from '../order';
 import type { History } from '../records';
 import { addDays, type Day, type DayRange, eachDay, monthOf } from '../time/days';
@@ -36,6 +37,15 @@ function toDose(facts: ScheduledDose | Answer, status: DoseStatus, answer: Answe
   return { medicationId, day, time, slot, strength, amount, unit, status, answer };
 }
 
+function isPending(dose: ScheduledDose, medication: Medication, now: Now): boolean {
+  const due = localTime(dose);
+  const { state, from, appliedAt } = currentVersion(medication, now);
+  // Flying west brings hours from before a stop round again. Their doses do not come with them.
+  const isHalted = state !== 'active' && appliedAt !== null && due < from;
+  if (isHalted && toInstant(due, now.zone) > appliedAt) return false;
+  return dose.day > now.day || now.at < toInstant(due, now.zone) + GRACE_MS;
+}
+
 /**
  * Every dose of these medications in a bounded range, oldest first. Pending and missed doses are
  * worked out on each read, so neither a month away nor a wrong clock leaves a mark.
@@ -56,11 +66,8 @@ export function dosesIn(
   }
 
   const yesterday = addDays(now.day, -1);
-  function unansweredStatus(dose: ScheduledDose): DoseStatus {
-    if (dose.day > now.day) return 'pending';
-    if (dose.day >= yesterday && now.at < toInstant(localTime(dose), now.zone) + GRACE_MS) {
-      return 'pending';
-    }
+  function unansweredStatus(dose: ScheduledDose, medication: Medication): DoseStatus {
+    if (dose.day >= yesterday && isPending(dose, medication, now)) return 'pending';
     return answers.unreadable.includes(monthOf(dose.day)) ? 'unreadable' : 'missed';
   }
 
@@ -70,7 +77,7 @@ export function dosesIn(
     for (const medication of medications) {
       for (const dose of scheduledOn(medication, day)) {
         if (given.some((answer) => isAnswerTo(answer, dose))) continue;
-        doses.push(toDose(dose, unansweredStatus(dose), null));
+        doses.push(toDose(dose, unansweredStatus(dose, medication), null));
       }
     }
     return doses.sort(byTime);

@@ -72,3 +72,10 @@ export type ScheduleDays = z.infer<typeof daysSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
 export type Version = z.infer<typeof versionSchema>;
 export type Medication = z.infer<typeof medicationSchema>;
+
+export type Slot = z.infer<typeof slotSchema>;
+export type Supply = NonNullable<Medication['supply']>;
+/** What is taken, and when. */
+export type Regimen = Pick<Version, 'strength' | 'unit' | 'schedule'>;
+/** Why a change was made, and at which visit. */
+export type ChangeNote = Pick<Version, 'reason' | 'visitId'>;

@@ -1,0 +1,88 @@
+import { Refusal } from '../refusal';
+import { addDays, type Day } from '../time/days';
+import type { Formats } from '../time/formats';
+import type { Now } from '../time/wallClock';
+import { readStrength, tidy, typedAmount } from './amounts';
+import { setEndDay, stop } from './courseEdits';
+import { amountsOf, mapAmounts, type TypedRegimen } from './regimen';
+import { editRegimen, removeStep } from './regimenEdits';
+import type { ChangeNote, Regimen } from './schema';
+import { MEDICATION_LIMITS } from './terms';
+import type { Versions } from './timeline';
+import { currentVersion, startOf } from './versions';
+
+/** From this day on. No regimen means none is taken any more. */
+export interface Step<Taken = TypedRegimen> {
+  day: Day;
+  regimen: Taken | null;
+}
+
+/** "By 25 every 14 days until 0". It goes up or down, whichever way `until` lies. */
+export interface Taper {
+  vary: 'strength' | 'amount';
+  by: number;
+  everyDays: number;
+  until: number;
+  firstDay: Day;
+}
+
+/** Spells out a taper or titration. The last step is smaller if that is all that is left. */
+export function taperSteps(start: Regimen, taper: Taper, formats: Formats): Step<Regimen>[] {
+  const { vary, by, everyDays, until, firstDay } = taper;
+  const strength = vary === 'strength' ? readStrength(start.strength) : null;
+  if (vary === 'strength' && !strength) {
+    throw new Refusal('The strength is not one plain figure, such as 50 mg. Change the amount.');
+  }
+  const figures = strength ? [strength.value] : amountsOf(start);
+  const count = Math.max(...figures.map((from) => Math.ceil(tidy(Math.abs(until - from) / by))));
+  if (!(count > 0)) throw new Refusal('That is the dose already.');
+  if (count > MEDICATION_LIMITS.steps) {
+    throw new Refusal(`That makes more than ${MEDICATION_LIMITS.steps} steps.`);
+  }
+
+  function regimenAfter(steps: number): Regimen | null {
+    if (steps === count && until === 0) return null;
+    const move = (from: number) =>
+      tidy(from > until ? Math.max(until, from - by * steps) : Math.min(until, from + by * steps));
+    const { unit, schedule } = start;
+    if (strength) {
+      const figure = typedAmount(move(strength.value), formats);
+      return { strength: `${figure} ${strength.measure}`, unit, schedule };
+    }
+    const moved = mapAmounts(schedule, move);
+    if (moved.type === 'fixed') moved.slots = moved.slots.filter(({ amount }) => amount > 0);
+    return { strength: start.strength, unit, schedule: moved };
+  }
+
+  return Array.from({ length: count }, (_, index) => ({
+    day: addDays(firstDay, index * everyDays),
+    regimen: regimenAfter(index + 1),
+  }));
+}
+
+/** Replaces the steps planned from the first of these on. A step dated today applies from now. */
+export function withSteps(versions: Versions, steps: readonly Step[], now: Now, note?: ChangeNote) {
+  const [first] = steps;
+  if (!first) return versions;
+  if (first.day < now.day) throw new Refusal('A step cannot begin before today.');
+  if (currentVersion({ versions }, now).state === 'stopped') {
+    throw new Refusal('This medication is stopped. Restart it first.');
+  }
+
+  const replaced = versions.filter(
+    ({ from, appliedAt }) =>
+      appliedAt === null && from >= startOf(first.day) && from > startOf(now.day),
+  );
+  let planned = replaced.reduce((rest, { from }) => removeStep(rest, from), versions);
+  if (steps.some(({ regimen }) => !regimen)) planned = setEndDay(planned, null, now);
+
+  for (const { day, regimen } of steps) {
+    const isToday = day === now.day;
+    if (!regimen) {
+      return isToday ? stop(planned, now, note) : setEndDay(planned, addDays(day, -1), now, note);
+    }
+    const applies = isToday ? 'now' : { from: day };
+    planned = editRegimen(planned, regimen, now, { ...note, applies }).versions;
+  }
+  return planned;
+}
