@@ -1,11 +1,10 @@
-import type { Medication } from '../medications/schema';
 import type { Unit } from '../medications/terms';
 import { currentVersion } from '../medications/versions';
 import { ascending } from '../order';
 import type { History } from '../records';
 import { addDays, type Day, type DayRange, eachDay, monthOf } from '../time/days';
 import { HOUR_MS, localTime, type Now, type TimeOfDay, toInstant } from '../time/wallClock';
-import { type ScheduledDose, scheduledOn } from './schedule';
+import { type ScheduledDose, scheduledOn, type Timed } from './schedule';
 import type { Answer } from './schema';
 
 export const GRACE_MS = 3 * HOUR_MS;
@@ -37,7 +36,7 @@ function toDose(facts: ScheduledDose | Answer, status: DoseStatus, answer: Answe
   return { medicationId, day, time, slot, strength, amount, unit, status, answer };
 }
 
-function isPending(dose: ScheduledDose, medication: Medication, now: Now): boolean {
+function isPending(dose: ScheduledDose, medication: Timed, now: Now): boolean {
   const due = localTime(dose);
   const { state, from, appliedAt } = currentVersion(medication, now);
   // Flying west brings hours from before a stop round again. Their doses do not come with them.
@@ -51,7 +50,7 @@ function isPending(dose: ScheduledDose, medication: Medication, now: Now): boole
  * worked out on each read, so neither a month away nor a wrong clock leaves a mark.
  */
 export function dosesIn(
-  medications: readonly Medication[],
+  medications: readonly Timed[],
   answers: History<Answer>,
   range: DayRange,
   now: Now,
@@ -66,7 +65,7 @@ export function dosesIn(
   }
 
   const yesterday = addDays(now.day, -1);
-  function unansweredStatus(dose: ScheduledDose, medication: Medication): DoseStatus {
+  function unansweredStatus(dose: ScheduledDose, medication: Timed): DoseStatus {
     if (dose.day >= yesterday && isPending(dose, medication, now)) return 'pending';
     return answers.unreadable.includes(monthOf(dose.day)) ? 'unreadable' : 'missed';
   }

@@ -3,6 +3,9 @@ import type { Unit } from '../medications/terms';
 import { type Day, daysBetween, weekdayOf } from '../time/days';
 import type { TimeOfDay } from '../time/wallClock';
 
+/** All that the dose calculation needs. It holds no name. */
+export type Timed = Pick<Medication, 'id' | 'versions' | 'trackedFrom'>;
+
 export interface ScheduledDose {
   medicationId: string;
   day: Day;
@@ -24,7 +27,7 @@ function isDoseDay(days: ScheduleDays, day: Day): boolean {
 }
 
 /** The doses that a medication's versions make due on one day. A moved time is due once. */
-export function scheduledOn(medication: Medication, day: Day): ScheduledDose[] {
+export function scheduledOn(medication: Timed, day: Day): ScheduledDose[] {
   const { id: medicationId, versions, trackedFrom } = medication;
   const dayStart = `${day}T00:00`;
   const doses: ScheduledDose[] = [];
