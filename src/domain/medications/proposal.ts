@@ -12,7 +12,13 @@ export interface MedicationProposal {
   amount: number | null;
   unit: Unit | null;
   schedule:
-    | { type: 'fixed'; doses: { time: TimeOfDay; amount: number | null }[]; everyDays: number }
+    | {
+        type: 'fixed';
+        doses: { time: TimeOfDay; amount: number | null }[];
+        everyDays: number;
+        /** 0 is Sunday. Empty when none is named. */
+        weekdays: number[];
+      }
     | { type: 'asNeeded' }
     | null;
   supply: number | null;
