@@ -93,11 +93,10 @@ export function Dialog({ title, message, onClose, closeButton = true, footer, ch
   );
 }
 
-/** On iOS a dialog lies above the cover that hides the diary in the app switcher. */
+/** A dialog lies above the cover that hides the diary in the app switcher. */
 function useIsAway() {
   const [away, setAway] = useState(false);
   useEffect(() => {
-    if (Platform.OS !== 'ios') return;
     const listener = AppState.addEventListener('change', (state) => setAway(state !== 'active'));
     return () => listener.remove();
   }, []);

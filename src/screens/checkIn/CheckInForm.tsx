@@ -1,0 +1,87 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { checkInDays } from '@/domain/checkIns/dates';
+import { noteLimit } from '@/domain/checkIns/form';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { DateField } from '@/ui/DateField';
+import { FieldError } from '@/ui/FieldError';
+import { MoodSlider } from '@/ui/MoodSlider';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { useFormats, useNow } from '../shared/device';
+import { DraftNotice } from '../shared/DraftNotice';
+import { FormText } from '../shared/FormText';
+import { MoreCard } from './MoreCard';
+import { type CheckInFormOptions, useCheckInForm } from './useCheckInForm';
+
+export function CheckInForm(options: CheckInFormOptions) {
+  const today = useNow().day;
+  const formats = useFormats();
+  const { draft, edited, values, dayError, save, remove, close } = useCheckInForm(options);
+  const { form } = draft;
+  const { from, to } = checkInDays(today);
+  const ownDay = edited?.day ?? today;
+
+  return (
+    <Screen
+      title="Check-in"
+      onClose={() => void close()}
+      actions={
+        <DateField
+          chip
+          label="Date"
+          value={values.day}
+          text={
+            values.day === today
+              ? `Today, ${formats.date(today, today)}`
+              : formats.weekdayDate(values.day, today)
+          }
+          min={ownDay < from ? ownDay : from}
+          max={ownDay > to ? ownDay : to}
+          onChange={(day) => form.setValue('day', day)}
+        />
+      }
+      footer={
+        <>
+          <FieldError message={dayError ?? form.formState.errors.score?.message} />
+          <Button label="Save check-in" busy={draft.saving} onPress={() => void save()} />
+        </>
+      }
+    >
+      {draft.restored && <DraftNotice onDiscard={draft.discard} />}
+      <Card title="Mood" gap="none" trailing={<ScoreReading score={values.score} />}>
+        <MoodSlider
+          label="Mood"
+          value={values.score}
+          onChange={(score) => form.setValue('score', score, { shouldValidate: true })}
+        />
+      </Card>
+      <FormText
+        control={form.control}
+        name="note"
+        label="Note (optional)"
+        multiline
+        limit={noteLimit(edited)}
+      />
+      <MoreCard values={values} setValue={form.setValue} />
+      {edited && (
+        <Button
+          label="Delete check-in"
+          variant="text"
+          tone="destructive"
+          icon={Trash}
+          onPress={() => void remove()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ScoreReading({ score }: { score: number | null }) {
+  if (score === null) return <Text tone="muted">Tap or slide</Text>;
+  return (
+    <Text tone="muted">
+      <Text variant="bodyStrong">{score}</Text> of 10
+    </Text>
+  );
+}

@@ -1,0 +1,107 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import type { UseFormSetValue } from 'react-hook-form';
+import { View } from 'react-native';
+import type { CheckInFields } from '@/domain/checkIns/form';
+import { RATING_NAMES, RATINGS, SEVERITY_NAMES } from '@/domain/checkIns/terms';
+import { Card } from '@/ui/Card';
+import { Disclosure } from '@/ui/Disclosure';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
+import { Segmented } from '@/ui/Segmented';
+import { Stack } from '@/ui/Stack';
+import { Stepper } from '@/ui/Stepper';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+import { withText } from '@/ui/textUnits';
+import { spacing } from '@/ui/theme';
+import { useFormats } from '../shared/device';
+import { SideEffects } from './SideEffects';
+
+const SEVERITIES = SEVERITY_NAMES.map((label, value) => ({ label, value }));
+
+const hasMore = (values: CheckInFields) =>
+  values.raise ||
+  values.sleepHours !== null ||
+  values.sideEffects.length > 0 ||
+  RATINGS.some((rating) => values[rating] !== null);
+
+interface Props {
+  values: CheckInFields;
+  setValue: UseFormSetValue<CheckInFields>;
+}
+
+export function MoreCard({ values, setValue }: Props) {
+  const [open, setOpen] = useState(hasMore(values));
+  return (
+    <Card divided>
+      <Disclosure
+        label="More"
+        detail={open ? 'All optional' : 'Sleep, anxiety, side effects'}
+        open={open}
+        onChange={setOpen}
+      />
+      {open && (
+        <Stack gap="sm" style={{ paddingVertical: spacing.sm }}>
+          <Sleep hours={values.sleepHours} onChange={(hours) => setValue('sleepHours', hours)} />
+          {RATINGS.map((rating) => (
+            <Row key={rating}>
+              <Text style={{ flexGrow: 1, flexBasis: withText(72) }}>{RATING_NAMES[rating]}</Text>
+              <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: withText(240) }}>
+                <Segmented
+                  compact
+                  label={RATING_NAMES[rating]}
+                  options={SEVERITIES}
+                  value={values[rating]}
+                  onChange={(severity) => setValue(rating, severity)}
+                  onClear={() => setValue(rating, null)}
+                />
+              </View>
+            </Row>
+          ))}
+          <SideEffects
+            chosen={values.sideEffects}
+            onChange={(chosen) => setValue('sideEffects', chosen)}
+          />
+        </Stack>
+      )}
+      {open && (
+        <SwitchRow
+          label="Raise at next visit"
+          value={values.raise}
+          onChange={(raise) => setValue('raise', raise)}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface SleepProps {
+  hours: number | null;
+  onChange: (hours: number | null) => void;
+}
+
+function Sleep({ hours, onChange }: SleepProps) {
+  const formats = useFormats();
+  const unit = hours === 1 ? 'hour' : 'hours';
+  return (
+    <Row justify="space-between">
+      <Row gap="none">
+        <Text>Sleep</Text>
+        {hours !== null && (
+          <IconButton icon={X} tone="muted" label="Clear sleep" onPress={() => onChange(null)} />
+        )}
+      </Row>
+      <Stepper
+        label="sleep"
+        value={hours}
+        text={hours === null ? 'Not noted' : `${formats.number(hours)} ${unit}`}
+        min={0}
+        max={24}
+        step={0.5}
+        start={7}
+        onChange={onChange}
+      />
+    </Row>
+  );
+}
