@@ -1,4 +1,4 @@
-interface CrisisLine {
+export interface CrisisLine {
   /** ISO 3166. */
   region: string;
   country: string;

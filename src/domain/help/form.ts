@@ -1,7 +1,7 @@
 import { z } from '../zod';
 import { text } from '../fields';
 import { diallable } from './phone';
-import { PLAN_PARTS, SAFETY_PLAN_LIMITS } from './safetyPlan';
+import { SAFETY_PLAN_LIMITS } from './safetyPlan';
 import { type SafetyPlan, safetyPlanSchema } from './schema';
 
 const isBlank = ({ name, phone }: SafetyPlan['contacts'][number]) => name === '' && phone === '';
@@ -16,11 +16,17 @@ const contact = z
     error: 'Enter one phone number, in digits',
   });
 
-export const safetyPlanFormSchema = safetyPlanSchema.extend({
+export const safetyPlanFormSchema = safetyPlanSchema.required().extend({
   contacts: z.array(contact).transform((all) => all.filter((each) => !isBlank(each))),
 });
 
-export const safetyPlanFields = (plan: SafetyPlan): SafetyPlan => ({
-  ...Object.fromEntries(PLAN_PARTS.map(({ key }) => [key, ''])),
+export const safetyPlanFields = (plan: SafetyPlan): Required<SafetyPlan> => ({
+  signs: '',
+  alone: '',
+  company: '',
+  helpers: '',
+  professionals: '',
+  surroundings: '',
+  reasons: '',
   ...plan,
 });

@@ -1,13 +1,19 @@
+import type { QuestionnaireKind } from '@/domain/questionnaires/instruments';
+import type { Day } from '@/domain/time/days';
 import type { ScreenLoaders } from '../shared/navigation';
 
 declare module '../shared/navigation' {
   interface Routes {
     Questionnaires: undefined;
-    Questionnaire: { kind: 'phq9' | 'gad7' };
+    Questionnaire: { kind: QuestionnaireKind };
+    QuestionnaireResult: { id: string; day: Day };
   }
 }
 
-export const questionnairesScreens: ScreenLoaders<'Questionnaires' | 'Questionnaire'> = {
+export const questionnairesScreens: ScreenLoaders<
+  'Questionnaires' | 'Questionnaire' | 'QuestionnaireResult'
+> = {
   Questionnaires: async () => (await import('./QuestionnairesScreen')).QuestionnairesScreen,
   Questionnaire: async () => (await import('./QuestionnaireScreen')).QuestionnaireScreen,
+  QuestionnaireResult: async () => (await import('./ResultScreen')).ResultScreen,
 };
