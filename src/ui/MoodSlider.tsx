@@ -133,7 +133,7 @@ const useStyles = makeStyles(({ colors, radii, size, spacing }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  thumbFill: { borderRadius: radii.pill },
+  thumbFill: { height: 40, borderRadius: radii.pill, borderWidth: 0 },
   // Ten numbers share one line, so they keep their size. The chosen score is shown large.
   tick: { fontSize: 12, lineHeight: 16 },
 }));

@@ -10,11 +10,15 @@ interface Props extends TextProps {
   ref?: Ref<NativeText>;
 }
 
+/** A phone's largest setting more than triples text. What starts large stops at double. */
+const LARGE: readonly TextVariant[] = ['title', 'figure', 'headline'];
+
 export function Text({ variant = 'body', tone = 'text', heading, align, style, ...rest }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGE.includes(variant) ? 2 : undefined}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[styles.wraps, styles[variant], { color: colors[tone], textAlign: align }, style]}
