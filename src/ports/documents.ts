@@ -1,11 +1,25 @@
+import type { ComponentType } from 'react';
+import type { Paper } from '@/domain/paper';
+
 export interface PrintableDocument {
   /** Without an ending, and with none of the person's text. */
   fileName: string;
   html: string;
-  paper: 'A4' | 'Letter';
+  paper: Paper;
+}
+
+export interface PreviewProps {
+  document: PrintableDocument;
+  label: string;
+  /** At printed size, and not shrunk to fit. */
+  zoomed: boolean;
 }
 
 export interface Documents {
-  /** Makes a PDF and opens the share sheet, or in a browser, the print dialog. */
+  /** In a browser, `share` opens the print dialog and the preview cannot be pinched. */
+  viaPrintDialog: boolean;
+  /** Makes a PDF and opens the share sheet. Whether it was then sent cannot be known. */
   share(document: PrintableDocument): Promise<void>;
+  /** Fills its parent with the pages. It runs no script and fetches nothing. */
+  Preview: ComponentType<PreviewProps>;
 }
