@@ -1,3 +1,7 @@
 export function RestoreScreen() {
   return null;
 }
+
+export function Restore(_props: { onBack: () => void }) {
+  return null;
+}

@@ -1,13 +1,12 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Diary } from '@/diary/storage/Diary';
-import type { SealedRows } from '@/diary/storage/sealedRows';
+import { Fragment, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+import type { Diary } from '@/diary/storage/Diary';
+import { Vault } from '@/diary/vault/Vault';
+import { useTheme } from '@/ui/theme';
 import { usePorts } from '../shared/device';
-
-const noRows: SealedRows = {
-  ids: () => Promise.resolve([]),
-  read: () => Promise.resolve(new Map()),
-  commit: () => Promise.resolve(),
-};
+import { Cover } from './Cover';
+import { Entrance } from './Entrance';
+import { useStateOf, VaultContext } from './vaultContext';
 
 interface Props {
   children: (diary: Diary) => ReactNode;
@@ -16,11 +15,41 @@ interface Props {
 }
 
 /** Renders its children only while the diary is open. */
-export function LockGate({ children }: Props) {
-  const { clock, crypto } = usePorts();
-  const [diary, setDiary] = useState<Diary>();
+export function LockGate({ children, onDiaryReplaced }: Props) {
+  const ports = usePorts();
+  const { colors } = useTheme();
+  const [vault] = useState(() => new Vault(ports));
+  const { stage, lock, covered } = useStateOf(vault);
+  const announceReplacement = useEffectEvent(onDiaryReplaced);
+
   useEffect(() => {
-    void Diary.open(noRows, clock, () => crypto.randomUUID()).then(setDiary);
-  }, [clock, crypto]);
-  return diary && children(diary);
+    const stop = vault.watch(() => announceReplacement());
+    void vault.start();
+    return () => {
+      stop();
+      // The screens below write their drafts as they unmount, which is just after this.
+      void Promise.resolve().then(() => vault.closeRetired());
+    };
+  }, [vault]);
+
+  useEffect(() => void vault.closeRetired(), [vault, stage]);
+
+  const hasLock = lock !== null;
+  useEffect(() => {
+    // This fails while there is no window, so it is repeated each time the app is in front.
+    if (!covered) ports.screenPrivacy.setProtected(hasLock).catch(() => undefined);
+  }, [ports, hasLock, covered, stage]);
+
+  return (
+    <VaultContext value={vault}>
+      <View style={{ flex: 1, backgroundColor: colors.bg }}>
+        {stage.is === 'open' ? (
+          <Fragment key={stage.id}>{children(stage.diary)}</Fragment>
+        ) : (
+          stage.is !== 'starting' && <Entrance key={stage.is} stage={stage} />
+        )}
+        {covered && <Cover />}
+      </View>
+    </VaultContext>
+  );
 }

@@ -1,0 +1,153 @@
+import { hex } from '@scure/base';
+import type { Connection, Database, SqlValue } from '@/ports/database';
+import { createQueue } from '../queue';
+
+const SET_UP = `
+  PRAGMA secure_delete = ON;
+  PRAGMA journal_mode = TRUNCATE;
+  PRAGMA synchronous = FULL;
+  PRAGMA temp_store = MEMORY;`;
+
+const CREATE = `CREATE TABLE IF NOT EXISTS sealed_rows (
+  area TEXT NOT NULL, id TEXT NOT NULL, body BLOB NOT NULL, PRIMARY KEY (area, id))`;
+
+/** Well within SQLite's limit on bound values. */
+const ROWS_PER_STATEMENT = 250;
+
+export interface Change {
+  area: string;
+  put?: ReadonlyMap<string, Uint8Array>;
+  remove?: readonly string[];
+  /** Other areas to delete whole. */
+  drop?: readonly string[];
+  format?: number;
+}
+
+export function inBatches<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, batch) =>
+    items.slice(batch * size, (batch + 1) * size),
+  );
+}
+
+const marks = (items: readonly unknown[], mark = '?') => items.map(() => mark).join();
+
+function statementsFor({ area, put, remove = [], drop = [], format }: Change) {
+  const statements: [sql: string, values: SqlValue[]][] = [];
+  for (const dropped of drop) {
+    statements.push(['DELETE FROM sealed_rows WHERE area = ?', [dropped]]);
+  }
+  for (const ids of inBatches(remove, ROWS_PER_STATEMENT)) {
+    statements.push([
+      `DELETE FROM sealed_rows WHERE area = ? AND id IN (${marks(ids)})`,
+      [area, ...ids],
+    ]);
+  }
+  for (const rows of inBatches([...(put ?? [])], ROWS_PER_STATEMENT)) {
+    statements.push([
+      `INSERT OR REPLACE INTO sealed_rows VALUES ${marks(rows, '(?,?,?)')}`,
+      rows.flatMap(([id, body]) => [area, id, body]),
+    ]);
+  }
+  if (format !== undefined) statements.push([`PRAGMA user_version = ${format}`, []]);
+  return statements;
+}
+
+async function formatOf(connection: Connection) {
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  return row?.user_version ?? 0;
+}
+
+/** The one table, through one connection and one queue. An area is the rows under one key. */
+export class Table {
+  private readonly inTurn = createQueue();
+  private connection: Connection | undefined;
+
+  constructor(private readonly database: Database) {}
+
+  /** Zero until a diary has been stored. */
+  format(): Promise<number> {
+    return this.use(formatOf);
+  }
+
+  async areas(): Promise<string[]> {
+    const rows = await this.select<{ area: string }>('SELECT DISTINCT area FROM sealed_rows', []);
+    return rows.map((row) => row.area);
+  }
+
+  async ids(area: string): Promise<string[]> {
+    const sql = 'SELECT id FROM sealed_rows WHERE area = ? ORDER BY rowid';
+    return (await this.select<{ id: string }>(sql, [area])).map((row) => row.id);
+  }
+
+  async read(area: string, ids: readonly string[]): Promise<Map<string, Uint8Array>> {
+    const column = this.database.returnsBlobs ? 'CAST(body AS BLOB)' : 'hex(body)';
+    const found = new Map<string, Uint8Array>();
+    for (const batch of inBatches(ids, ROWS_PER_STATEMENT)) {
+      const rows = await this.select<{ id: string; body: Uint8Array | string }>(
+        `SELECT id, ${column} AS body FROM sealed_rows WHERE area = ? AND id IN (${marks(batch)})`,
+        [area, ...batch],
+      );
+      for (const { id, body } of rows) {
+        found.set(id, typeof body === 'string' ? hex.decode(body) : body);
+      }
+    }
+    return found;
+  }
+
+  /** All of it or none. */
+  commit(change: Change): Promise<void> {
+    const statements = statementsFor(change);
+    // A lone statement, as most saves are, is a transaction by itself.
+    const several = statements.length > 1;
+    return this.use(async (connection) => {
+      if (several) await connection.execAsync('BEGIN IMMEDIATE');
+      for (const [sql, values] of statements) await connection.runAsync(sql, values);
+      if (several) await connection.execAsync('COMMIT');
+    });
+  }
+
+  destroy(): Promise<void> {
+    return this.inTurn(async () => {
+      await this.disconnect();
+      await this.database.destroy();
+    });
+  }
+
+  private select<Row>(sql: string, values: SqlValue[]) {
+    return this.use((connection) => connection.getAllAsync<Row>(sql, values));
+  }
+
+  private use<Result>(job: (connection: Connection) => Promise<Result>): Promise<Result> {
+    return this.inTurn(async () => {
+      try {
+        return await job(this.connection ?? (await this.connect()));
+      } catch (error) {
+        // Closing rolls back whatever was begun, and the next job starts on a clean connection.
+        await this.disconnect();
+        throw error;
+      }
+    });
+  }
+
+  private async connect() {
+    const connection = (this.connection = await this.database.connect());
+    await connection.execAsync(SET_UP);
+    if ((await formatOf(connection)) === 0) await connection.execAsync(CREATE);
+    return connection;
+  }
+
+  private async disconnect() {
+    const { connection } = this;
+    this.connection = undefined;
+    await connection?.closeAsync().catch(() => undefined);
+  }
+}
+
+const tables = new WeakMap<Database, Table>();
+
+/** The same table for the same device, from a screen or a background task. */
+export function tableOf(database: Database): Table {
+  const table = tables.get(database) ?? new Table(database);
+  tables.set(database, table);
+  return table;
+}

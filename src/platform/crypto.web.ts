@@ -1,0 +1,3 @@
+import type { CryptoProvider } from '@/ports/crypto';
+
+export const crypto: CryptoProvider = globalThis.crypto;

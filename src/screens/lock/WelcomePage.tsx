@@ -1,0 +1,62 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { IconLine } from '@/ui/IconLine';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Stack } from '@/ui/Stack';
+import { Centred } from './Centred';
+import { Emblem } from './Emblem';
+import { HelpButton } from './HelpButton';
+import type { Opens } from './pages';
+import { HERE } from './place';
+import { useAttempt } from './useAttempt';
+import { useVault } from './vaultContext';
+
+export function WelcomePage({ open }: Opens) {
+  const vault = useVault();
+  const { busy, failure, attempt } = useAttempt();
+  return (
+    <Screen>
+      <Centred>
+        <Emblem
+          icon={NotebookPen}
+          title="A diary that stays yours"
+          message="Your moods, visits and medications in one private place."
+        />
+        <Card gap="md">
+          <IconLine icon={ShieldCheck}>What you write is encrypted and kept {HERE}.</IconLine>
+          <IconLine icon={CloudOff}>
+            There is no account. Your entries leave only when you share them or make a backup.
+          </IconLine>
+          <IconLine icon={LockKeyhole}>
+            A passcode keeps out anyone else who uses this device. You can also add one later.
+          </IconLine>
+        </Card>
+        {!!failure && <Banner urgent message={failure} />}
+        <Stack gap="sm">
+          <Button label="Set a passcode" disabled={busy} onPress={() => open('setLock')} />
+          <Button
+            label="Not now"
+            variant="outline"
+            busy={busy}
+            onPress={() => attempt(() => vault.createDiary(null))}
+          />
+        </Stack>
+      </Centred>
+      <Row justify="space-between">
+        <Button
+          label="Restore a backup"
+          variant="text"
+          size="small"
+          onPress={() => open('restore')}
+        />
+        <HelpButton open={open} />
+      </Row>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import { Platform } from 'react-native';
+
+export const HERE = Platform.OS === 'web' ? 'in this browser' : 'on this phone';
