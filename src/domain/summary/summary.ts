@@ -1,0 +1,48 @@
+import { adherenceOf } from '../doses/adherence';
+import { runsOutBy, supplyOf } from '../medications/supply';
+import { monthOf } from '../time/days';
+import type { Now } from '../time/wallClock';
+import { coursesIn } from './courses';
+import { moodFigures } from './mood';
+import { trendsOf } from './results';
+import type { Selection } from './selection';
+import { ratingsIn, sideEffectsIn } from './symptoms';
+import { triedOf } from './tried';
+
+export type Summary = ReturnType<typeof summarise>;
+
+/** What is low today or will not last until the visit. It says nothing about an earlier visit. */
+function lowSupplies({ purpose, range, visit, medications, answers }: Selection, now: Now) {
+  if (purpose !== 'visit' || range.to !== now.day) return [];
+  return medications.flatMap((medication) => {
+    const outlook = supplyOf(medication, answers, now);
+    const isShort = outlook && (outlook.isLow || (visit && runsOutBy(outlook, visit.day)));
+    return isShort ? { medication, outlook } : [];
+  });
+}
+
+/** Every figure of a summary, for the visit's card and the PDF alike. */
+export function summarise(selection: Selection, now: Now) {
+  const { medications, answers, tried, ...shown } = selection;
+  const { checkIns, days } = selection;
+  const courses = coursesIn(medications, answers, days, now);
+  return {
+    ...shown,
+    now,
+    figures: moodFigures(checkIns, days),
+    sideEffects: sideEffectsIn(checkIns.entries),
+    ratings: ratingsIn(checkIns.entries),
+    trends: trendsOf(selection.results),
+    courses,
+    adherence: adherenceOf(courses.flatMap(({ doses }) => doses)),
+    lowSupplies: lowSupplies(selection, now),
+    tried: triedOf(tried, now.day),
+    unreadableMonths: [...new Set([...checkIns.unreadable, ...answers.unreadable])]
+      .filter((month) => month >= monthOf(days.from) && month <= monthOf(days.to))
+      .sort(),
+  };
+}
+
+export const isEmpty = ({ visit, visits, agenda, checkIns, courses, results, tried }: Summary) =>
+  !visit &&
+  [visits, agenda, checkIns.entries, courses, results, tried].every(({ length }) => length === 0);

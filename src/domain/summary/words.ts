@@ -1,0 +1,32 @@
+import { type Change, changeText } from '../medications/changes';
+import { counted } from '../text/words';
+import type { Day } from '../time/days';
+import type { Formats } from '../time/formats';
+import type { MoodFigures, Spread } from './mood';
+
+export const NO_FIGURE = '—';
+
+export const meanText = ({ mean }: Spread, formats: Formats) => formats.number(mean, 1);
+
+/** "2–8", or "7" when every value is the same. */
+export const spanText = ({ min, max }: Spread, formats: Formats) =>
+  [...new Set([min, max].map((value) => hoursText(value, formats)))].join('–');
+
+/** Imported sleep can be exact to the minute, which would print as 7.333333. */
+export const hoursText = (hours: number, formats: Formats) =>
+  formats.number(Math.round(hours * 10) / 10);
+
+export const percentText = ({ percent }: { percent: number | null }) =>
+  percent === null ? NO_FIGURE : `${percent}%`;
+
+/** "26 of 30 days logged". */
+export const loggedText = ({ logged, days, unreadable }: MoodFigures) =>
+  `${logged} of ${counted(days, 'day')} logged${unreadable > 0 ? `, ${unreadable} more unreadable` : ''}`;
+
+/** "50 → 100 mg on 26 Mar", "Stopped on 28 Mar". */
+export const datedChange = (change: Change, formats: Formats, today?: Day) =>
+  `${changeText(change, formats)} on ${formats.date(change.day, today)}`;
+
+/** "Sertraline 50 → 100 mg on 26 Mar", "Zopiclone stopped on 28 Mar". */
+export const namedChange = (name: string, change: Change, formats: Formats, today?: Day) =>
+  `${name} ${datedChange(change, formats, today).replace(/^[A-Z]/, (first) => first.toLowerCase())}`;
