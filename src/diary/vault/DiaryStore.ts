@@ -1,4 +1,5 @@
 import type { Ports } from '@/ports';
+import { noteBackup } from '../backup/state';
 import { Diary } from '../storage/Diary';
 import type { Keyring } from './Keyring';
 import { LOBBY_AREA, lobbyOf } from './lobby';
@@ -53,14 +54,14 @@ export class DiaryStore {
   }
 
   /** Builds a diary beside any other. It counts for nothing until its keyring is saved. */
-  async build(keyring: Keyring, fill: (diary: Diary) => Promise<void>) {
+  async build(keyring: Keyring, fill?: (diary: Diary) => Promise<void>) {
     const put = new Map([[keyring.diary, Uint8Array.of(this.format)]]);
     await this.table.commit({ area: UNFINISHED, put });
     try {
       const diary = await this.diaryOn(await this.rowsOf(keyring));
       // This first row also tells an empty diary from a key that outlived an uninstall.
-      await diary.write((tx) => tx.set('backup', { startedAt: tx.now.at, lastAt: null }));
-      await fill(diary);
+      await diary.write((tx) => noteBackup(tx));
+      await fill?.(diary);
       await diary.close();
     } catch (error) {
       await this.discard([keyring.diary]);

@@ -85,7 +85,7 @@ export class Vault {
    * Builds a diary and its key beside any old ones, switches in one write, and only then deletes
    * the old. If it rejects, nothing has changed. `same` keeps the lock of the open diary.
    */
-  createDiary(lock: Code | null | 'same', fill = (_diary: Diary) => Promise.resolve()) {
+  createDiary(lock: Code | null | 'same', fill?: (diary: Diary) => Promise<void>) {
     return this.inTurn(async () => {
       const next =
         lock === 'same' ? this.ownKeyring().forNewDiary() : await Keyring.create(this.ports, lock);
@@ -96,7 +96,7 @@ export class Vault {
       this.keyring = next;
       if (this.shown) this.enter({ is: 'starting' });
       this.onDiaryReplaced?.();
-      await this.orBlock(() => this.show(next));
+      await this.orBlock(() => this.show(next, fill !== undefined));
     });
   }
 
@@ -129,14 +129,14 @@ export class Vault {
     else this.enter({ is: 'blocked', by: found === 'newer' ? 'newerFormat' : 'keyMissing' });
   }
 
-  private async show(keyring: Keyring) {
+  private async show(keyring: Keyring, justRestored = false) {
     await this.closeRetired();
     const opened = await this.store.open(keyring);
     if (this.mustLock && keyring.lock) {
       await opened.diary.close();
       throw new DiaryClosedError();
     }
-    this.enter({ is: 'open', diary: opened.diary, id: keyring.diary }, opened);
+    this.enter({ is: 'open', diary: opened.diary, id: keyring.diary, justRestored }, opened);
   }
 
   private async finishErasing() {

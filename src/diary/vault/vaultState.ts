@@ -6,7 +6,7 @@ export type Obstacle = 'keyMissing' | 'storage' | 'newerFormat' | 'otherTab' | '
 export type Stage =
   | { is: 'starting' }
   | { is: 'new' | 'locked' | 'erasing' }
-  | { is: 'open'; diary: Diary; id: string }
+  | { is: 'open'; diary: Diary; id: string; justRestored: boolean }
   | { is: 'blocked'; by: Obstacle };
 
 export interface VaultState {

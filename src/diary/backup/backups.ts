@@ -1,0 +1,116 @@
+import { Refusal } from '@/domain/refusal';
+import type { EpochMs } from '@/domain/time/wallClock';
+import type { CryptoProvider } from '@/ports/crypto';
+import type { Files, OutgoingFile } from '@/ports/files';
+import { addContents, readContents } from '../storage/contents';
+import { DiaryClosedError } from '../storage/Diary';
+import type { Vault } from '../vault/Vault';
+import { type OnStep, readBackup, writeBackup } from './backupFile';
+import type { BackupSource } from './envelope';
+import { BackupRefusal } from './problems';
+import { type BackupKey, noteBackup } from './state';
+import { addToTally, NOTHING, type Tally } from './tally';
+
+export interface CheckedBackup {
+  file: BackupSource;
+  key: BackupKey;
+  createdAt: EpochMs;
+  tally: Tally;
+}
+
+/** Reads the whole file as a restore would, and stores nothing. */
+export async function checkBackup(
+  crypto: CryptoProvider,
+  file: BackupSource,
+  key: BackupKey,
+  onStep?: OnStep,
+): Promise<CheckedBackup> {
+  let tally = NOTHING;
+  const { createdAt } = await readBackup(
+    crypto,
+    file,
+    key,
+    {
+      part: (part) => (tally = addToTally(tally, part)),
+      photo: () => (tally = addToTally(tally, {}, 1)),
+    },
+    onStep,
+  );
+  return { file, key, createdAt, tally };
+}
+
+interface Outlet {
+  crypto: CryptoProvider;
+  files: Files;
+  handOver: (file: OutgoingFile) => Promise<boolean>;
+}
+
+/** Writes the file, reads it back, and only then hands it over. False when the person backed out. */
+export async function backUp(
+  vault: Vault,
+  { crypto, files, handOver }: Outlet,
+  key: BackupKey,
+  onStep?: OnStep,
+): Promise<boolean> {
+  const { stage } = vault.state;
+  if (stage.is !== 'open') throw new DiaryClosedError();
+  const { diary } = stage;
+  const { at: createdAt, day } = diary.now();
+  const contents = await readContents(diary);
+  const file = await files.create(`diary-${day}.diarybackup`, 'application/octet-stream');
+  try {
+    const belongings = { createdAt, contents, photo: (id: string) => diary.photo(id) };
+    await writeBackup(crypto, file, key, belongings, (done) => onStep?.(done / 2));
+    await checkBackup(crypto, file, key, (done) => onStep?.((1 + done) / 2));
+    if (!(await handOver(file))) return false;
+  } catch (error) {
+    if (!(error instanceof BackupRefusal)) throw error;
+    throw new Refusal(
+      'The backup did not read back correctly, so it was not saved. Please try again.',
+    );
+  } finally {
+    await file.release();
+  }
+
+  // The lock may have fallen while the system's picker was in front.
+  const reopened = await whenOpen(vault);
+  if (reopened.id === stage.id) {
+    // The file is safe by now. If its date cannot be stored, the next nudge only comes early.
+    await reopened.diary
+      .write((tx) => noteBackup(tx, { lastAt: createdAt }))
+      .catch(() => undefined);
+  }
+  return true;
+}
+
+async function whenOpen(vault: Vault) {
+  while (vault.state.stage.is !== 'open') {
+    await new Promise<void>((resolve) => {
+      const stop = vault.subscribe(() => resolve(stop()));
+    });
+  }
+  return vault.state.stage;
+}
+
+/** All or nothing. The restored diary goes on making backups under the same code. */
+export function restore(
+  vault: Vault,
+  crypto: CryptoProvider,
+  { file, key }: Pick<CheckedBackup, 'file' | 'key'>,
+  lock: Parameters<Vault['createDiary']>[0],
+  onStep?: OnStep,
+): Promise<void> {
+  return vault.createDiary(lock, async (diary) => {
+    const { createdAt } = await readBackup(
+      crypto,
+      file,
+      key,
+      {
+        part: (part) => diary.write((tx) => addContents(tx, part)),
+        photo: (id, jpeg) => diary.write((tx) => tx.setPhoto(id, jpeg)),
+      },
+      onStep,
+    );
+    await diary.write((tx) => noteBackup(tx, { key, lastAt: createdAt }));
+  });
+}
