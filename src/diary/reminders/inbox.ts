@@ -1,0 +1,67 @@
+import type { Snooze } from '@/domain/reminders/plan';
+import { SNOOZE_MINUTES } from '@/domain/reminders/reminder';
+import { HOUR_MS, type LocalTime, MINUTE_MS, type Now } from '@/domain/time/wallClock';
+import type { ReminderResponse } from '@/ports/notifier';
+import type { Lobby } from '../vault/lobby';
+
+/** Buttons pressed on notifications. It holds times only, and is written without the diary's key. */
+export interface Inbox {
+  /** Waiting for the diary to be opened. */
+  taken: { due: LocalTime; pressed: Now }[];
+  snoozes: Snooze[];
+  /** The latest presses, since the system may hand one over again, even after an Undo. */
+  seen: string[];
+  asked: Need[];
+}
+
+/** What reminders need the person to allow. */
+export type Need = 'permission' | 'exactAlarms';
+
+const EMPTY: Inbox = { taken: [], snoozes: [], seen: [], asked: [] };
+const PRESSES_REMEMBERED = 40;
+const SNOOZE_KEPT_MS = 24 * HOUR_MS;
+
+export const readInbox = async (lobby: Lobby) =>
+  (await lobby.read<Inbox>('reminderInbox')) ?? EMPTY;
+
+/** Resolves false for a press that was noted before. */
+export async function notePress(
+  lobby: Lobby,
+  response: ReminderResponse,
+  due: LocalTime,
+  now: Now,
+) {
+  const press = `${response.action} ${response.id} ${response.deliveredAt}`;
+  let isNew = false;
+  await lobby.update<Inbox>('reminderInbox', (inbox = EMPTY) => {
+    isNew = !inbox.seen.includes(press);
+    if (!isNew) return inbox;
+    const seen = [...inbox.seen, press].slice(-PRESSES_REMEMBERED);
+    const snoozes = inbox.snoozes.filter(
+      (snooze) => snooze.due !== due && Math.abs(snooze.until - now.at) < SNOOZE_KEPT_MS,
+    );
+    if (response.action === 'taken') {
+      return { ...inbox, seen, snoozes, taken: [...inbox.taken, { due, pressed: now }] };
+    }
+    const until = now.at - (now.at % MINUTE_MS) + SNOOZE_MINUTES * MINUTE_MS;
+    return { ...inbox, seen, snoozes: [...snoozes, { due, until }] };
+  });
+  return isNew;
+}
+
+/** Resolves false if the person was asked for this before. */
+export async function noteAsking(lobby: Lobby, need: Need) {
+  let isNew = false;
+  await lobby.update<Inbox>('reminderInbox', (inbox = EMPTY) => {
+    isNew = !inbox.asked.includes(need);
+    return isNew ? { ...inbox, asked: [...inbox.asked, need] } : inbox;
+  });
+  return isNew;
+}
+
+/** Drops the oldest `count` answers, which the diary now holds. */
+export const dropMerged = (lobby: Lobby, count: number) =>
+  lobby.update<Inbox>(
+    'reminderInbox',
+    (inbox) => inbox && { ...inbox, taken: inbox.taken.slice(count) },
+  );

@@ -1,0 +1,159 @@
+import { GRACE_MS } from '../doses/doses';
+import { scheduledOn } from '../doses/schedule';
+import { ascending } from '../order';
+import { addDays, weekdayOf } from '../time/days';
+import {
+  dayOf,
+  type EpochMs,
+  type LocalTime,
+  localTime,
+  MINUTE_MS,
+  type Now,
+  nowAt,
+  timeOf,
+  toInstant,
+} from '../time/wallClock';
+import { dosesAhead } from './dosesAhead';
+import {
+  asLastCall,
+  NUDGE_MINUTES,
+  readId,
+  type Reminder,
+  repeats,
+  single,
+  subjectOf,
+} from './reminder';
+import type { Timetable } from './timetable';
+
+/** iOS keeps 64 requests and drops the rest without a word. */
+export const MAX_SCHEDULED = 60;
+const VISITS_KEPT = 3;
+const CHECK_IN_DAYS = 63;
+const DAY_MINUTES = 1440;
+
+export interface Snooze {
+  due: LocalTime;
+  until: EpochMs;
+}
+
+const soonestFirst = ascending((reminder: Reminder) => reminder.at);
+
+/** The doses that a notification for this minute stands for. */
+export const dosesDueAt = ({ courses }: Timetable, due: LocalTime) =>
+  courses
+    .flatMap((course) => scheduledOn(course, dayOf(due)))
+    .filter(({ time }) => time === timeOf(due));
+
+export const awaitsAnswer = (timetable: Timetable, due: LocalTime) =>
+  !timetable.answered.includes(due) && dosesDueAt(timetable, due).length > 0;
+
+function remindAt({ at, minutesBefore }: Timetable['visits'][number], now: Now): EpochMs {
+  // A day before is the same time on the wall, also across a clock change.
+  const day = addDays(dayOf(at), -Math.floor(minutesBefore / DAY_MINUTES));
+  const sameTime = toInstant(localTime({ day, time: timeOf(at) }), now.zone);
+  return sameTime - (minutesBefore % DAY_MINUTES) * MINUTE_MS;
+}
+
+const visitReminders = ({ visits }: Timetable, now: Now) =>
+  visits
+    .filter(({ at }) => at > now.day)
+    .map((visit) => single('visit', visit.id, remindAt(visit, now)))
+    .filter(({ at }) => at > now.at)
+    .sort(soonestFirst);
+
+function checkInReminders({ checkInTime: time, checkedIn }: Timetable, now: Now): Reminder[] {
+  if (!time) return [];
+  const instantOn = (day: string) => toInstant(localTime({ day, time }), now.zone);
+  const skipping = new Set(checkedIn.filter((day) => instantOn(day) > now.at).map(weekdayOf));
+  const singles = [...skipping].flatMap((weekday) => {
+    const first = (weekday - weekdayOf(now.day) + 7) % 7;
+    return Array.from({ length: CHECK_IN_DAYS / 7 }, (_, week) =>
+      addDays(now.day, first + 7 * week),
+    )
+      .filter((day) => !checkedIn.includes(day))
+      .map((day) => single('checkIn', day, instantOn(day)));
+  });
+  const weekdays = [0, 1, 2, 3, 4, 5, 6].filter((weekday) => !skipping.has(weekday));
+  return [...repeats('checkIn', time, weekdays, now), ...singles.filter(({ at }) => at > now.at)];
+}
+
+/** Snoozes and nudges. Each moves on to a free minute, since two at once would look the same. */
+function followUps(timetable: Timetable, snoozes: readonly Snooze[], now: Now) {
+  const used = new Set<LocalTime>();
+  function freeMinute(at: EpochMs): EpochMs {
+    const minute = localTime(nowAt(at, now.zone));
+    if (used.has(minute) || awaitsAnswer(timetable, minute)) return freeMinute(at + MINUTE_MS);
+    used.add(minute);
+    return at;
+  }
+
+  const snoozed = snoozes
+    .filter(({ due }) => awaitsAnswer(timetable, due))
+    .map(({ due, until }) => single('snooze', due, freeMinute(until)))
+    .filter(({ at }) => at > now.at);
+
+  function nudges(limit: number): Reminder[] {
+    if (!timetable.nudge) return [];
+    const delay = NUDGE_MINUTES * MINUTE_MS;
+    const earlier = nowAt(now.at - 2 * delay, now.zone);
+    return dosesAhead(timetable.courses, new Set(timetable.answered), earlier)
+      .minutes(limit)
+      .filter((due) => !snoozes.some((snooze) => snooze.due === due))
+      .map((due) => single('nudge', due, freeMinute(toInstant(due, now.zone) + delay)))
+      .filter(({ at }) => at > now.at);
+  }
+
+  return { snoozed, nudges };
+}
+
+/**
+ * The notifications to leave with the system, soonest first. They are taken in order of their first
+ * firing, which puts the first dose without a reminder as far off as `room` allows.
+ */
+export function planReminders(
+  timetable: Timetable,
+  snoozes: readonly Snooze[],
+  now: Now,
+  room = MAX_SCHEDULED,
+): Reminder[] {
+  const doses = dosesAhead(timetable.courses, new Set(timetable.answered), now).reminders(room + 1);
+  const { snoozed, nudges } = followUps(timetable, snoozes, now);
+  const visits = visitReminders(timetable, now);
+  const needed = [...doses, ...snoozed, ...visits].sort(soonestFirst);
+
+  if (needed.length <= room) {
+    const extras = [...checkInReminders(timetable, now), ...nudges(room)].sort(soonestFirst);
+    return [...needed, ...extras.slice(0, room - needed.length)].sort(soonestFirst);
+  }
+
+  const nextVisits = visits.slice(0, VISITS_KEPT);
+  const queue = needed.filter((reminder) => !nextVisits.includes(reminder));
+  const leftOut = queue.splice(Math.max(0, room - nextVisits.length));
+  const kept = [...queue, ...nextVisits].sort(soonestFirst);
+  const last = kept.findLastIndex(({ at }) => leftOut.every((other) => at <= other.at));
+  // The notice rides on the last reminder before the gap, so it takes no place of its own.
+  return kept.map((reminder, index) => (index < last ? reminder : asLastCall(reminder)));
+}
+
+/** Whether a reminder's time has just passed and it is still wanted. Android may yet deliver it. */
+export function mayBeOnItsWay(
+  id: string,
+  timetable: Timetable,
+  snoozes: readonly Snooze[],
+  now: Now,
+) {
+  const isRecent = (at: EpochMs) => at <= now.at && now.at - at < GRACE_MS;
+  const { kind } = readId(id);
+  const subject = subjectOf({ id, deliveredAt: now.at }, now.zone);
+  if (subject.type === 'visit') {
+    return timetable.visits.some(
+      (visit) => visit.id === subject.id && isRecent(remindAt(visit, now)),
+    );
+  }
+  if (subject.type !== 'dose' || kind === 'nudge') return false;
+  const wasDue =
+    kind === 'snooze'
+      ? snoozes.some(({ due, until }) => due === subject.due && isRecent(until))
+      : isRecent(toInstant(subject.due, now.zone));
+  return wasDue && awaitsAnswer(timetable, subject.due);
+}
