@@ -1,7 +1,7 @@
 import type { Unit } from '../medications/terms';
 import { Refusal } from '../refusal';
 import type { Day } from '../time/days';
-import { readDirections } from './directions/readDirections';
+import { readDirections, soundsLikeDirections } from './directions/readDirections';
 import { readEndDate, readIssueDate } from './label/dates';
 import { findMentions, type Mention } from './label/mentions';
 import { looksLikeOtherPage } from './label/pageKind';
@@ -44,13 +44,18 @@ interface Entry extends Mention {
   section: string;
 }
 
+const PRICE = /\s[£€$₹]?\d{1,5}\.\d\d$/;
+
 /** "50 mg" makes a medicine on its own. Grams, or anything on a receipt, need more to go on. */
-function isMedicine({ strength, instructions, tail }: Entry, lead: string, otherPage: boolean) {
+function isMedicine({ name, strength, instructions, tail }: Entry, lead: string, otherPage: boolean) {
   const { amount, timesPerDay, asNeeded } = readDirections(instructions);
   const timed = timesPerDay !== null || asNeeded;
   const hasForm = mentionsAny(`${lead} ${tail.text}`, FORMS);
-  if (otherPage) return timed && (amount !== null || hasForm || strength?.kind === 'sure');
-  return timed || hasForm || !['weak', 'volume'].includes(strength?.kind ?? '');
+  if (otherPage || PRICE.test(tail.text)) {
+    return timed && (amount !== null || hasForm || soundsLikeDirections(tail.text));
+  }
+  if (strength?.kind === 'volume') return timed && (hasForm || strength.start === name.end + 1);
+  return timed || hasForm || strength?.kind !== 'weak';
 }
 
 function toCandidate(entry: Entry, lead: string, rows: RecognisedLine[]): Candidate {

@@ -36,6 +36,13 @@ const FRACTIONS = [
 ];
 
 const MIXED_NUMBERS = [
+  rule(`number ${UNIT} and number`, ({ terms, numbers: [whole, part], precedes }) =>
+    whole && part === 0.5 && !precedes('mg|ml') ? [number(whole + part), ...terms.slice(1, 2)] : false,
+  ),
+  // "Every 8 (eight) hours" gives one number twice, and "50 000 units" one in two pieces.
+  rule('number number', ({ numbers: [first, second], follows }) =>
+    second === 0 ? number(null) : first === second && follows('every|for') && number(first),
+  ),
   rule('number and|+? number', ({ numbers: [whole, part], follows, precedes }) => {
     if (follows('+') || precedes('+')) return false;
     return !!whole && !!part && Number.isInteger(whole) && part < 1 && !precedes('mg|measure')
@@ -45,15 +52,19 @@ const MIXED_NUMBERS = [
 ];
 
 /** 1-0-1 gives the morning, midday and night amounts. A fourth place adds the evening. */
-function doseGrid({ numbers, terms }: Match): Term[] | false {
+function doseGrid({ numbers, terms, follows }: Match): Term[] {
   const { morning, noon, evening, night } = HOURS;
   const hours = numbers.length === 4 ? [morning, noon, evening, night] : [morning, noon, night];
   const largest = numbers.includes(0) || new Set(numbers).size === 1 ? 20 : 4;
   if (numbers.some((each) => each === null || each > largest)) return [nothing()];
   const unit = terms.find(({ kind }) => UNIT.split('|').includes(kind))?.kind;
-  return hours.flatMap((hour, place) =>
-    numbers[place] ? [term('amount', numbers[place], unit), partOfDay(hour)] : [],
-  );
+  // In "5 ml 1-0-1" the ones only say when.
+  const marksOnly = follows(UNIT) && numbers.every((each) => each === 0 || each === 1);
+  return hours.flatMap((hour, place) => {
+    const when = term('part', hour * 60, 'grid');
+    if (!numbers[place]) return [];
+    return marksOnly ? [when] : [term('amount', numbers[place], unit), when];
+  });
 }
 
 function clock(match: Match): Term | false {
@@ -108,6 +119,12 @@ const ASIDES = [
   ),
   rule(`with|in word? number mg|ml|measure ${UNIT}?`, nothing),
   rule('for|x number dose', nothing),
+  // "Blood test required" is not "when required".
+  rule('if word? word? need', () => term('needed')),
+  rule('need', ({ follows, precedes }) =>
+    term(follows('start') || (!follows('word') && precedes('end|for')) ? 'needed' : 'word'),
+  ),
+  rule('if directed', () => term('directed')),
 ];
 
 function everyHours(hours: Value): Term[] {
@@ -141,6 +158,7 @@ const PHRASES = [
     term(lastKind(match).replace('nights', 'night')),
   ]),
   rule(`every number ${PERIOD}`, (match) => term('interval', days(match, match.numbers[0]))),
+  rule('every number', ({ numbers: [hours] }) => [4, 6, 8, 12].includes(hours ?? 0) && everyHours(hours)),
   rule('every|a|/ day|week|month', (match) =>
     term(match.follows('for') ? 'duration' : 'interval', days(match)),
   ),
@@ -177,7 +195,10 @@ const MOMENTS = [
   ),
   rule(WEEKDAY, (match) => term('weekday', WEEKDAYS.indexOf(lastKind(match)))),
   // "At 8" could be either end of the day.
-  rule('at number', ({ precedes }) => (precedes('in|at') ? [] : term('clock'))),
+  rule('at number', ({ numbers: [hour], precedes }) =>
+    Number.isInteger(hour) && !precedes('in|at') ? term('clock') : [],
+  ),
+  rule('x number', nothing),
   rule('+', () => term('and')),
   rule('at|in|every|a|with|:|tablet|capsule', () => []),
 ];

@@ -58,15 +58,17 @@ function changesOverTime(terms: Term[], clauses: Clause[]): boolean {
     return at < 0 ? [] : terms.slice(at + 1);
   };
   const amounts = clauses.flatMap(({ amount }) => (amount ? [amount.value] : []));
-  const [next, afterNext] = after('adjust');
+  const step = after('adjust').slice(0, 3);
+  const timed = clauses.filter((clause) => clause.terms.some(isTiming));
+  const oneAfterAnother = timed.length > 1 && !terms.some(isMoment) && !has(terms, 'or', 'weekday');
   return (
     has(terms, 'taper') ||
     after('then').some((one) => isTiming(one) || isAny(one, 'amount', 'needed', 'adjust')) ||
     // "To reduce cholesterol" is a reason, and "reduce to 1" a step.
-    (!!next && (!isAny(next, 'word') || isAny(afterNext, 'to', 'number', 'amount'))) ||
+    (has(terms, 'adjust') && (!isAny(step[0], 'word') || has(step, 'number', 'amount', 'dose'))) ||
     (has(terms, 'first') && amounts.length > 1) ||
     clauses.filter((clause) => has(clause.terms, 'duration')).length > 1 ||
-    (new Set(amounts).size > 1 && valuesOf(terms, 'interval').some((days) => days !== 1))
+    (new Set(amounts).size > 1 && (oneAfterAnother || valuesOf(terms, 'interval').some((days) => days !== 1)))
   );
 }
 
@@ -75,8 +77,10 @@ const SAME_MOMENT_MINUTES = 3 * 60;
 
 function momentsOf({ terms, amount }: Clause): Moment[] {
   const named: Term[] = [];
+  // "0-0-1 after dinner": words after a grid describe its doses and add none.
+  const hasGrid = terms.some(({ unit }) => unit === 'grid');
   terms.forEach((current, at) => {
-    if (!isMoment(current)) return;
+    if (!isMoment(current) || (hasGrid && current.unit !== 'grid')) return;
     const before = terms[at - 1];
     const repeats =
       isMoment(before) &&

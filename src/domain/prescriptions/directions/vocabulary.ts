@@ -42,23 +42,23 @@ const SPELLINGS: Record<string, string> = {
   dose: 'dose doses dosage',
 
   take: `take takes taking tk give use apply inhale inject insert instil instill place put chew
-    dissolve swallow suck administer sig`,
+    dissolve swallow suck drink mix administer sig`,
   times: 'times time tims',
   x: 'x × *',
   '1 times': 'once onec',
   '2 times': 'twice twise twic twce',
   '3 times': 'thrice',
-  '1 times daily': 'od',
-  '2 times daily': 'bd bid bds',
-  '3 times daily': 'tds tid',
-  '4 times daily': 'qds qid',
+  '1 times daily': 'od o_d',
+  '2 times daily': 'bd bid bds b_d b_i_d',
+  '3 times daily': 'tds tid t_d_s t_i_d',
+  '4 times daily': 'qds qid q_d_s q_i_d',
   every: 'every each per q evry ever ev',
   a: 'a an',
   daily: 'daily everyday qd qday qdaily dly daly dialy daliy dail dailly dayly',
   weekly: 'weekly wkly qw qwk qweek qweekly',
   monthly: 'monthly',
   hourly: 'hourly hrly hly',
-  'every 2': `every_other every_second every_2_nd alternate alternative alternating alt every_alternate
+  'every 2': `every_other every_second every_2_nd alternate alternating alt alternative every_alternate
     q_other each_alternate`,
   'every 3': 'every_third every_3_rd',
   'every 4': 'every_fourth every_4_th',
@@ -76,7 +76,7 @@ const SPELLINGS: Record<string, string> = {
   afternoon: 'afternoon afternoons',
   evening: `evening evenings eve qpm teatime tea_time at_tea dinner dinnertime dinner_time supper
     suppertime evening_meal`,
-  night: `night nightly nite nigth nght nocte noct nighttime night_time bedtime bed_time bed hs qhs qn
+  night: `night nightly nite nigth nght nigt nigh ngiht nocte noct nighttime night_time bedtime bed_time bed hs qhs qn
     retiring before_sleep before_sleeping`,
   am: 'am',
   pm: 'pm',
@@ -93,13 +93,14 @@ const SPELLINGS: Record<string, string> = {
   'monday wednesday friday': 'mwf',
   'monday to friday': 'weekdays',
 
-  needed: `needed required reqd req necessary nec prn sos if_need as_need if_you_need when_you_need`,
+  needed: 'prn sos p_r_n',
+  if: 'if as when whenever where unless',
+  need: 'needed need needs required require reqd req necessary nec',
   directed: 'directed mdu asd ud advised instructed',
-  then: 'then thereafter followed_by afterwards after_that',
-  taper: `taper tapering tapered titrate titrating titration wean weaning reducing increasing
-    decreasing gradually loading sliding_scale`,
-  adjust: 'increase increased reduce reduced decrease decreased double',
-  first: `stat now immediately today tonight initially first_day 1_st_day first_dose on_day to_start
+  then: 'then thereafter followed_by alternating_with afterwards after_that',
+  taper: 'taper tapering tapered titrate titrating titration wean weaning gradually loading',
+  adjust: 'increase increased increasing reduce reduced reducing decrease decreased decreasing',
+  first: `stat now immediately today tonight initially first_day 1_st_day first_dose on_day to_start day_1_: week_1_:
     at_once straight_away`,
   divided: 'divided split',
   except: 'except omit excluding apart_from days_off day_off day_break days_break week_off',

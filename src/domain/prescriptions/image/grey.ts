@@ -44,6 +44,11 @@ export function toGrey({ width, height, data }: Rgba): Grey {
   });
 }
 
+export const negative = (image: Grey): Grey => ({
+  ...image,
+  data: image.data.map((level) => WHITE - level),
+});
+
 /** The plainest image file that Tesseract opens: a header, then the bytes. */
 export function toPgm({ width, height, data }: Grey): Uint8Array<ArrayBuffer> {
   const header = new TextEncoder().encode(`P5 ${width} ${height} ${WHITE}\n`);

@@ -1,36 +1,15 @@
 import { frameAround, type Frame } from '../recognised';
 import { median } from '../rows';
+import { findBlots } from './blots';
 import { paint, sample, WHITE, type Grey } from './grey';
 
-const INK = 140;
 const SMALLEST_LETTER = 6;
 const FEWEST_LETTERS = 5;
 const STEEPEST_DEGREES = 20;
 const LARGEST_PAGE = 6_000_000;
 
-/** The boxes of the blots of ink that are shaped like letters. */
-function findLetters({ width, height, data }: Grey): Frame[] {
-  const unvisited = data.map((level) => Number(level < INK));
-  const letters: Frame[] = [];
-  for (let seed = unvisited.indexOf(1); seed >= 0; seed = unvisited.indexOf(1, seed)) {
-    let [left, right, last] = [width, 0, seed];
-    const pending = [seed];
-    for (let at = pending.pop(); at !== undefined; at = pending.pop()) {
-      if (!unvisited[at]) continue;
-      unvisited[at] = 0;
-      left = Math.min(left, at % width);
-      right = Math.max(right, at % width);
-      last = Math.max(last, at);
-      pending.push(at - 1, at + 1, at - width, at + width);
-    }
-    const top = Math.floor(seed / width);
-    const [wide, tall] = [right - left + 1, Math.floor(last / width) - top + 1];
-    if (tall >= SMALLEST_LETTER && tall < height * 0.9 && wide < tall * 4 && tall < wide * 8) {
-      letters.push({ left, top, width: wide, height: tall });
-    }
-  }
-  return letters;
-}
+const isLetter = ({ width, height }: Frame) =>
+  height >= SMALLEST_LETTER && width < height * 4 && height < width * 8;
 
 /** How tightly the feet of the letters gather into lines, seen along this angle. */
 function alignment(letters: Frame[], angle: number, band: number): number {
@@ -52,7 +31,7 @@ export interface Print {
 
 /** The tilt and size of the print, or null where there is none. */
 export function measurePrint(image: Grey): Print | null {
-  const letters = findLetters(image);
+  const letters = findBlots(image).filter(isLetter);
   const letterHeight = median(letters.map(({ height }) => height));
   if (!letterHeight || letters.length < FEWEST_LETTERS) return null;
   let best = { angle: 0, score: 0 };

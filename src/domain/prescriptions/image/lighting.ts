@@ -3,7 +3,6 @@ import { paint, pixel, sample, WHITE, type Grey } from './grey';
 /** The paper is estimated on a copy this many pixels long, since light changes slowly. */
 const COARSE_SIDE = 270;
 const PAPER_RADIUS = 6;
-const GROUND_RADIUS = 11;
 /** Differences from the paper below this share are grain, and above the other they are full ink. */
 const GRAIN = 0.08;
 const FULL_INK = 0.7;
@@ -36,40 +35,14 @@ function spread(image: Grey, pick: (a: number, b: number) => number): Grey {
   return along(along(image, 1, 0), 0, 1);
 }
 
-function localMedian(image: Grey): Grey {
-  const counts = new Uint16Array(WHITE + 1);
-  return paint(image.width, image.height, (x, y) => {
-    counts.fill(0);
-    for (let dy = -GROUND_RADIUS; dy <= GROUND_RADIUS; dy += 2) {
-      for (let dx = -GROUND_RADIUS; dx <= GROUND_RADIUS; dx += 2) {
-        const level = pixel(image, x + dx, y + dy);
-        counts[level] = (counts[level] ?? 0) + 1;
-      }
-    }
-    let remaining = (GROUND_RADIUS + 1) ** 2 / 2;
-    return counts.findIndex((count) => (remaining -= count) <= 0);
-  });
-}
-
 const inked = (contrast: number) => WHITE * (1 - (contrast - GRAIN) / (FULL_INK - GRAIN));
 
 /** Dark print on even white, whatever shadow lay across the paper. */
-export function darkInk(image: Grey): Grey {
+export function evenLighting(image: Grey): Grey {
   const { small, enlarge } = coarse(image);
   const paper = spread(spread(small, Math.max), Math.min);
   return paint(image.width, image.height, (x, y) => {
     const light = enlarge(paper, x, y);
     return inked((light - pixel(image, x, y)) / Math.max(light, DIMMEST_PAPER));
-  });
-}
-
-/** Whatever differs from its ground turns dark, so white print on a coloured carton is read too. */
-export function anyInk(image: Grey): Grey {
-  const { small, enlarge } = coarse(image);
-  const ground = localMedian(small);
-  return paint(image.width, image.height, (x, y) => {
-    const around = enlarge(ground, x, y);
-    const here = pixel(image, x, y);
-    return inked(Math.abs(around - here) / Math.max(around, here, DIMMEST_PAPER));
   });
 }

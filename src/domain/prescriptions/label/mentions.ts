@@ -42,7 +42,7 @@ function loneName(line: string): Name | null {
 function nameAbove(lines: string[], below: number): Mention['name'] | null {
   for (let row = below - 1; row >= Math.max(0, below - CARTON_LINES); row--) {
     const [line = '', above = ''] = [lines[row], lines[row - 1]];
-    if (isOnlyForm(line) || NOT_PRESCRIBED.test(line)) continue;
+    if (isOnlyForm(line) || !/\p{L}{4}/u.test(line) || NOT_PRESCRIBED.test(line)) continue;
     const name = loneName(line);
     if (!name) return null;
     const description = lines.slice(row, below).join(' ').slice(name.end);
@@ -55,10 +55,26 @@ function nameAbove(lines: string[], below: number): Mention['name'] | null {
   return null;
 }
 
+const LINK = /(?<=\b(?:on|continue|start|increase|decrease|reduce)[a-z]{0,3} [a-z -]{3,30}) (?:to|at) $/i;
+const REASON = /(?<!prescription |script |rx |refill )\bfor $/i;
+const TWO_INGREDIENTS = /[-/+] ?[\d.]+ ?mg$/i;
+
+function nameBeside(line: string, start: number, strength: Strength): Name | null {
+  const link = LINK.exec(line.slice(start, strength.start))?.[0] ?? '';
+  const name = nameAtEnd(line, { start, end: strength.start - link.length });
+  const lead = line.slice(start, name?.start);
+  if (!name || REASON.test(lead)) return null;
+  const partner =
+    / and $/i.test(lead) &&
+    TWO_INGREDIENTS.test(line.slice(strength.start, strength.end)) &&
+    nameAtEnd(line, { start, end: name.start - ' and '.length });
+  return partner ? { ...name, start: partner.start, text: `${partner.text}/${name.text}` } : name;
+}
+
 function nameFor(lines: string[], row: number, strength: Strength, start: number, end: number) {
   const line = lines[row] ?? '';
   const [before, after] = [line.slice(start, strength.start), line.slice(strength.end, end)];
-  const inLine = nameAtEnd(line, { start, end: strength.start });
+  const inLine = nameBeside(line, start, strength);
   if (inLine) return { ...inLine, row };
 
   const leads = start === 0 && isOnlyForm(before.replace(STRENGTH_FIELD, ''));
@@ -70,7 +86,7 @@ function nameFor(lines: string[], row: number, strength: Strength, start: number
 
 function mentionsWithStrength(lines: string[], row: number): Mention[] {
   const line = lines[row] ?? '';
-  const strengths = findStrengths(line);
+  const strengths = /^\W*allerg/i.test(line) ? [] : findStrengths(line);
   const found: Omit<Mention, 'tail'>[] = [];
 
   strengths.forEach((span, at) => {

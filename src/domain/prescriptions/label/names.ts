@@ -1,5 +1,5 @@
 import type { Span } from '../recognised';
-import { FORMS, isNameWord, NAME_ENDINGS, QUALIFIERS, wordsOf } from './words';
+import { FORMS, isNameWord, NAME_BEGINNINGS, NAME_ENDINGS, QUALIFIERS, wordsOf } from './words';
 
 export interface Name extends Span {
   text: string;
@@ -21,7 +21,7 @@ const MARKS: [RegExp, Piece['kind']][] = [
 function kindOf(text: string): Piece['kind'] {
   const words = wordsOf(text);
   if (words.length === 0) return MARKS.find(([mark]) => mark.test(text))?.[1] ?? 'other';
-  if (words.some((word) => word.length > 2 && isNameWord(word))) return 'name';
+  if (words.join('').length > 2 && words.some(isNameWord)) return 'name';
   if (words.every((word) => FORMS.has(word) || QUALIFIERS.has(word))) return 'form';
   return words.every((word) => NAME_ENDINGS.has(word) || isNameWord(word)) ? 'ending' : 'other';
 }
@@ -39,7 +39,8 @@ const is = (piece: Piece | undefined, ...kinds: Piece['kind'][]) =>
   !!piece && kinds.includes(piece.kind);
 
 function toName(run: Piece[]): Name | null {
-  const from = run.findIndex((piece) => is(piece, 'name'));
+  const core = run.findIndex((piece) => is(piece, 'name'));
+  const from = NAME_BEGINNINGS.has(run[core - 1]?.text.toLowerCase() ?? '') ? core - 1 : core;
   const to = run.findLastIndex((piece) => is(piece, 'name', 'ending'));
   const [first, last] = [run[from], run[to]];
   if (!first || !last) return null;

@@ -22,8 +22,8 @@ const STRENGTH = new RegExp(
   'giu',
 );
 
-/** Concentrations in blood, and doses by body weight. */
-const LABORATORY = /^ ?(?:\/ ?(?:d[l1i]|l|kg|min|mol|mmol|m2)\b|%)/i;
+/** What follows a level in blood or food: a volume, a share of a day's needs or a normal range. */
+const LABORATORY = /^ ?(?:\/ ?(?:d[l1i]|l|kg|min|mol|mmol|m2)\b|%|\d+ ?%|\(?\d+ ?- ?\d\d+\)?$)/i;
 
 /** Two rising numbers this close are a range, as in 25-50 mg. 5-325 mg is two ingredients. */
 const WIDEST_RANGE = 5;
@@ -41,11 +41,8 @@ function isGarbled(text: string, before: string, after: string): boolean {
     /[\p{L}|]/u.test(figures) ||
     // "05 mg" has lost its point, and "0 mg" its first digit.
     /(?<![\d.,·'])0(?![.,·]\d)/.test(figures) ||
-    // "1 0 mg" and "0. 5 mg" are one number in two pieces.
-    /(?<![\p{L}\d/-])\d+ ?[.,]? $/u.test(before) ||
     // In "Tab.5 mg" the point may belong to either side, and in "Buspironel0 mg" so may the l.
     (/\p{L}$/u.test(before) && (/^[.,]/.test(text) || /[OIlS]$/.test(before))) ||
-    /\d[^\s\p{L}(,]$/u.test(before) ||
     /^ ?\/ ?(?:\d|\S{0,2}m)/i.test(after.replace(/^ \/ \p{L}{4}/u, '')) ||
     isRange(text, before)
   );
@@ -60,14 +57,20 @@ function kindOf(text: string, before: string, after: string): Strength['kind'] {
 
 const CONTEXT = 40;
 
+/** "1 0 mg", "0. 5 mg" and "2:5 mg" are one number in two pieces. */
+const BROKEN_OFF = /(?<![\p{L}\d/.-])(?:\d+ ?[.,]? |\d+[^\s\p{L}\d(]|\. )$/u;
+
 export function findStrengths(line: string): Strength[] {
-  return [...line.matchAll(STRENGTH)].flatMap(({ 0: text, index: start }) => {
+  return [...line.matchAll(STRENGTH)].flatMap(({ 0: text, index: start }): Strength | [] => {
     const end = start + text.length;
     const before = line.slice(Math.max(0, start - CONTEXT), start);
     const after = line.slice(end, end + CONTEXT);
     // With no digit at all, "SO MG" is a misread strength, but "log" and "big" are words.
     const isWord = !/\d/.test(text) && !/^[OIlSB]{1,3} ?(?:mg|MG|mcg|MCG)/.test(text);
     if (isWord || LABORATORY.test(after)) return [];
-    return { start, end, kind: kindOf(text, before, after) };
+    const kind = kindOf(text, before, after);
+    const piece = BROKEN_OFF.exec(before)?.[0];
+    if (!piece) return { start, end, kind };
+    return { start: start - piece.length, end, kind: ['sure', 'garbled'].includes(kind) ? 'garbled' : 'volume' };
   });
 }

@@ -23,7 +23,10 @@ export const QUALIFIERS = wordSet(`oral orally po iv im film coated enteric gast
 export const NAME_ENDINGS = wordSet(`xl xr er sr cr mr dr la ir ec odt cd pr hcl hbr hydrochloride
   hydrobromide maleate fumarate succinate tartrate oxalate mesylate besylate citrate carbonate sulfate
   sulphate acetate decanoate phosphate chloride sodium acid extended prolonged modified delayed
-  sustained controlled immediate slow release forte plus retard a d t`);
+  sustained controlled immediate slow release forte plus retard low volume half a d t`);
+
+/** Of those, the ones that can also come first. */
+export const NAME_BEGINNINGS = wordSet('sodium half');
 
 /** What a line about something other than a medicine or its directions starts with. */
 export const OTHER_FIELDS = wordSet(`patient name address phone tel fax date dated dob age sex weight
@@ -53,9 +56,9 @@ const ORDINARY = wordSet(`i he she it we you they his her him its my our your th
   medication medications medicine medicines meds med drug drugs product item items rx strength
   directions instructions frequency duration status active completed details list plan treatment
   therapy home discharge admission generic brand equivalent eq equiv contains contain containing
-  content contents composition ingredient ingredients net wt volume size pack bottle box amount
+  content contents composition ingredient ingredients net wt size pack bottle box amount
   water food meal juice milk fluids full pain anxiety sleep depression mood insomnia nausea fever
-  cough usual adult adults child children low high extra additional next last level levels result
+  cough usual adult adults child children high extra additional next last level levels result
   results serum blood urine fat protein cholesterol carbohydrate carbohydrates sugars fibre fiber salt
   energy note notes please sample label`);
 
