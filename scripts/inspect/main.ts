@@ -4,6 +4,7 @@ const KINDS = new Map<string, () => Promise<Inspect>>([
   ['directions', async () => (await import('./prescriptions')).inspectDirections],
   ['labels', async () => (await import('./prescriptions')).inspectLabels],
   ['photo', async () => (await import('./photo')).inspectPhoto],
+  ['import', async () => (await import('./import')).inspectImport],
 ]);
 
 const USAGE = `Usage: npm run -s inspect -- KIND FILE...

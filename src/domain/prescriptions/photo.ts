@@ -23,3 +23,8 @@ export function storedSize({ width, height }: Size): Size {
   const scaled = (side: number) => Math.max(1, Math.round(side * scale));
   return { width: scaled(width), height: scaled(height) };
 }
+
+/** Drawn afresh from its pixels, so it is upright and holds no location or camera data. */
+export interface Photo extends Size {
+  jpeg: Uint8Array;
+}

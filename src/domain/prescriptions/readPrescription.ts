@@ -47,7 +47,11 @@ interface Entry extends Mention {
 const PRICE = /\s[£€$₹]?\d{1,5}\.\d\d$/;
 
 /** "50 mg" makes a medicine on its own. Grams, or anything on a receipt, need more to go on. */
-function isMedicine({ name, strength, instructions, tail }: Entry, lead: string, otherPage: boolean) {
+function isMedicine(
+  { name, strength, instructions, tail }: Entry,
+  lead: string,
+  otherPage: boolean,
+) {
   const { amount, timesPerDay, asNeeded } = readDirections(instructions);
   const timed = timesPerDay !== null || asNeeded;
   const hasForm = mentionsAny(`${lead} ${tail.text}`, FORMS);

@@ -37,7 +37,9 @@ const FRACTIONS = [
 
 const MIXED_NUMBERS = [
   rule(`number ${UNIT} and number`, ({ terms, numbers: [whole, part], precedes }) =>
-    whole && part === 0.5 && !precedes('mg|ml') ? [number(whole + part), ...terms.slice(1, 2)] : false,
+    whole && part === 0.5 && !precedes('mg|ml')
+      ? [number(whole + part), ...terms.slice(1, 2)]
+      : false,
   ),
   // "Every 8 (eight) hours" gives one number twice, and "50 000 units" one in two pieces.
   rule('number number', ({ numbers: [first, second], follows }) =>
@@ -158,13 +160,17 @@ const PHRASES = [
     term(lastKind(match).replace('nights', 'night')),
   ]),
   rule(`every number ${PERIOD}`, (match) => term('interval', days(match, match.numbers[0]))),
-  rule('every number', ({ numbers: [hours] }) => [4, 6, 8, 12].includes(hours ?? 0) && everyHours(hours)),
+  rule(
+    'every number',
+    ({ numbers: [hours] }) => [4, 6, 8, 12].includes(hours ?? 0) && everyHours(hours),
+  ),
   rule('every|a|/ day|week|month', (match) =>
     term(match.follows('for') ? 'duration' : 'interval', days(match)),
   ),
   // "4 weekly" is every four weeks after an amount. Alone, it could also be four each week.
   rule('number -? weekly|monthly', (match) => {
-    if (match.follows('amount|number|every')) return term('interval', days(match, match.numbers[0]));
+    if (match.follows('amount|number|every'))
+      return term('interval', days(match, match.numbers[0]));
     return match.numbers[0] !== 1 && !match.follows('take') && term('interval');
   }),
   rule(PERIODIC, (match) => term('interval', days(match))),
@@ -178,7 +184,10 @@ const PHRASES = [
   rule('number x? number mg|measure tablet|capsule|patch|item', amount),
   rule('number x? number mg|measure', ({ numbers: [count] }) => term('amount', count)),
   rule(`upto number ${UNIT}?`, () => term('ceiling')),
-  rule('in? number divided dose?', ({ numbers: [count] }) => [term('count', count), term('divided')]),
+  rule('in? number divided dose?', ({ numbers: [count] }) => [
+    term('count', count),
+    term('divided'),
+  ]),
   rule(`number a|-|x? ${UNIT}`, amount),
   rule('take a tablet|capsule', (match) => [term('take'), term('amount', 1, lastKind(match))]),
 ];

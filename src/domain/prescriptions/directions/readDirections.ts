@@ -68,7 +68,8 @@ function changesOverTime(terms: Term[], clauses: Clause[]): boolean {
     (has(terms, 'adjust') && (!isAny(step[0], 'word') || has(step, 'number', 'amount', 'dose'))) ||
     (has(terms, 'first') && amounts.length > 1) ||
     clauses.filter((clause) => has(clause.terms, 'duration')).length > 1 ||
-    (new Set(amounts).size > 1 && (oneAfterAnother || valuesOf(terms, 'interval').some((days) => days !== 1)))
+    (new Set(amounts).size > 1 &&
+      (oneAfterAnother || valuesOf(terms, 'interval').some((days) => days !== 1)))
   );
 }
 

@@ -60,6 +60,6 @@ export function rewrite(input: Term[], rules: Rule[]): Term[] {
     return 1;
   }
 
-  for (let at = 0; at < input.length; ) at += step(at);
+  for (let at = 0; at < input.length;) at += step(at);
   return output;
 }

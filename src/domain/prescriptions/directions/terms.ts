@@ -36,7 +36,7 @@ export function toTerms(text: string): Term[] {
   const words = (plain.match(TOKEN) ?? []).flatMap(respell);
 
   const terms: Term[] = [];
-  for (let at = 0; at < words.length; ) {
+  for (let at = 0; at < words.length;) {
     const phrase = words.slice(at, at + LONGEST_PHRASE);
     while (phrase.length > 1 && !termsFor(phrase)) phrase.pop();
     const names = termsFor(phrase) ?? phrase.map((word) => (isNumber(word) ? word : 'word'));

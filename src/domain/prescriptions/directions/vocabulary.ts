@@ -142,7 +142,8 @@ export const LONGEST_PHRASE = 4;
 export const termsFor = (words: readonly string[]) => PHRASES.get(words.join('_'));
 
 /** Only long words are forgiven a slip: "might", "sight" and "eight" are all one away from "night". */
-const FORGIVEN = `morning evening bedtime lunchtime afternoon breakfast tablet tablets capsule capsules
+const FORGIVEN =
+  `morning evening bedtime lunchtime afternoon breakfast tablet tablets capsule capsules
   required needed necessary alternate spoonful spoonsful directed maximum`.split(/\s+/);
 
 function isOneSlipFrom(word: string, target: string): boolean {

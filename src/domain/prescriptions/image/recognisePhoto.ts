@@ -77,7 +77,9 @@ export async function recognisePhoto(
   if (!lines.some(({ text }) => findStrengths(text).some(({ kind }) => kind === 'sure'))) {
     const light = await readDarkPrint(negative(grey), engine, (done) => checkpoint(0.8 + done / 5));
     const clear = light.filter(({ text, unsure }) => text.length > 3 && !unsure?.length);
-    const apart = lines.filter((line) => !clear.some(({ frame }) => holdsMiddleOf(frame, line.frame)));
+    const apart = lines.filter(
+      (line) => !clear.some(({ frame }) => holdsMiddleOf(frame, line.frame)),
+    );
     lines = [...apart, ...clear];
   }
 

@@ -31,7 +31,11 @@ function readings(printed: string): Day[] {
 function onlyDay(text: string, isWanted: (lead: string) => boolean): Day | null {
   const days = new Set<Day>();
   for (const { 0: printed, index } of text.matchAll(DATE)) {
-    const lead = text.slice(Math.max(0, index - 30), index).split(/[\n\d]/).at(-1) ?? '';
+    const lead =
+      text
+        .slice(Math.max(0, index - 30), index)
+        .split(/[\n\d]/)
+        .at(-1) ?? '';
     if (isWanted(lead)) readings(printed).forEach((day) => days.add(day));
   }
   return (days.size === 1 && [...days][0]) || null;

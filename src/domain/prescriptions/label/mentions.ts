@@ -55,7 +55,8 @@ function nameAbove(lines: string[], below: number): Mention['name'] | null {
   return null;
 }
 
-const LINK = /(?<=\b(?:on|continue|start|increase|decrease|reduce)[a-z]{0,3} [a-z -]{3,30}) (?:to|at) $/i;
+const LINK =
+  /(?<=\b(?:on|continue|start|increase|decrease|reduce)[a-z]{0,3} [a-z -]{3,30}) (?:to|at) $/i;
 const REASON = /(?<!prescription |script |rx |refill )\bfor $/i;
 const TWO_INGREDIENTS = /[-/+] ?[\d.]+ ?mg$/i;
 
@@ -92,7 +93,11 @@ function mentionsWithStrength(lines: string[], row: number): Mention[] {
   strengths.forEach((span, at) => {
     const start = strengths[at - 1]?.end ?? 0;
     const name = nameFor(lines, row, span, start, strengths[at + 1]?.start ?? line.length);
-    const sentence = line.slice(start, span.start).split(/[.;] (?=[A-Z])/).at(-1) ?? '';
+    const sentence =
+      line
+        .slice(start, span.start)
+        .split(/[.;] (?=[A-Z])/)
+        .at(-1) ?? '';
     if (!name || NOT_PRESCRIBED.test(sentence)) return;
     const strength = { ...span, row, text: line.slice(span.start, span.end) };
 
@@ -134,10 +139,17 @@ function mentionWithoutStrength(lines: string[], row: number): Mention[] {
   const number = /^ (?:\d{2,4}|[5-9]|\d+\.\d+)(?=\s|$)(?! (?:drop|tab|cap|time))/i.exec(rest)?.[0];
   const tail = rest.slice(number?.length);
   const formFirst = FORM_FIRST.test(line.slice(start));
-  const hasForm = formFirst || startsWithAny(tail, FORMS) || (isOnlyForm(tail) && mentionsAny(tail, FORMS));
+  const hasForm =
+    formFirst || startsWithAny(tail, FORMS) || (isOnlyForm(tail) && mentionsAny(tail, FORMS));
   const directed = [tail, lines[row + 1] ?? ''].some(soundsLikeDirections);
   if (!field && !(hasForm && directed) && !(formFirst && number)) return [];
-  return [{ name: { ...name, text: name.text + (number ?? ''), row }, strength: null, tail: { text: tail, start: line.length - tail.length } }];
+  return [
+    {
+      name: { ...name, text: name.text + (number ?? ''), row },
+      strength: null,
+      tail: { text: tail, start: line.length - tail.length },
+    },
+  ];
 }
 
 export function findMentions(lines: string[]): Mention[] {

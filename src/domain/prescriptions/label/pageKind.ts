@@ -4,9 +4,11 @@ import { wordSet, wordsOf } from './words';
 const GIVEAWAYS = {
   food: wordSet(`nutrition nutritional nutrient calories kcal kj energy serving servings fat saturates
     saturated protein carbohydrate carbohydrates sugars fibre fiber cholesterol`),
-  receipt: wordSet(`receipt invoice bill subtotal total cash cashier paid payment tendered tax gst vat
+  receipt:
+    wordSet(`receipt invoice bill subtotal total cash cashier paid payment tendered tax gst vat
     price discount rounding visa thank`),
-  laboratory: wordSet(`lab labs laboratory specimen reference range result results serum plasma panel
+  laboratory:
+    wordSet(`lab labs laboratory specimen reference range result results serum plasma panel
     test haemoglobin hemoglobin creatinine glucose platelets dl mmol ng pg`),
 };
 

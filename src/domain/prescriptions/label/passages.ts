@@ -26,7 +26,9 @@ function passage(row: number, start: number, raw: string): Passage {
 /** What follows a medicine on its own line, without the words that only describe its form. */
 function ownPassage({ name, strength, tail }: Mention): Passage[] {
   const words = [...tail.text.matchAll(/\[[^\][]*\]|\S+/g)];
-  const first = words.find(([word]) => /^[\d.½¼¾]/.test(word) || !(word[0] === '[' || isOnlyForm(word)));
+  const first = words.find(
+    ([word]) => /^[\d.½¼¾]/.test(word) || !(word[0] === '[' || isOnlyForm(word)),
+  );
   if (!first) return [];
   const text = tail.text.slice(first.index).replace(/(?:,| and)\s?$/, '');
   const own = passage(strength?.row ?? name.row, tail.start + first.index, text);

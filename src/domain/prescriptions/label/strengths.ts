@@ -71,6 +71,10 @@ export function findStrengths(line: string): Strength[] {
     const kind = kindOf(text, before, after);
     const piece = BROKEN_OFF.exec(before)?.[0];
     if (!piece) return { start, end, kind };
-    return { start: start - piece.length, end, kind: ['sure', 'garbled'].includes(kind) ? 'garbled' : 'volume' };
+    return {
+      start: start - piece.length,
+      end,
+      kind: ['sure', 'garbled'].includes(kind) ? 'garbled' : 'volume',
+    };
   });
 }

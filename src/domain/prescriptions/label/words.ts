@@ -5,7 +5,9 @@ export const wordSet = (words: string) => new Set(words.split(/\s+/));
 export const wordsOf = (text: string) => text.toLowerCase().match(/\p{L}+/gu) ?? [];
 
 /** Forms that are counted out one by one. */
-export const SOLID_FORMS = wordSet('tab tabs tablet tablets cap caps capsule capsules caplet caplets');
+export const SOLID_FORMS = wordSet(
+  'tab tabs tablet tablets cap caps capsule capsules caplet caplets',
+);
 
 export const FORMS = new Set([
   ...SOLID_FORMS,
@@ -15,7 +17,8 @@ export const FORMS = new Set([
 ]);
 
 /** They describe the form, and are no part of a name. */
-export const QUALIFIERS = wordSet(`oral orally po iv im film coated enteric gastro resistant chewable
+export const QUALIFIERS =
+  wordSet(`oral orally po iv im film coated enteric gastro resistant chewable
   dispersible orodispersible disintegrating soluble effervescent sublingual hard soft gelatin sugar
   free inhaled topical transdermal nasal eye usp bp ip`);
 
@@ -29,7 +32,8 @@ export const NAME_ENDINGS = wordSet(`xl xr er sr cr mr dr la ir ec odt cd pr hcl
 export const NAME_BEGINNINGS = wordSet('sodium half');
 
 /** What a line about something other than a medicine or its directions starts with. */
-export const OTHER_FIELDS = wordSet(`patient name address phone tel fax date dated dob age sex weight
+export const OTHER_FIELDS =
+  wordSet(`patient name address phone tel fax date dated dob age sex weight
   height dr doctor prescriber prescribed pharmacy pharmacist qty quantity disp refill refills mfg mfr
   manufacturer manufactured distributed ndc lot batch exp expiry expires discard store keep warning
   warnings caution signature signed started filled open opening`);

@@ -1,0 +1,2 @@
+// Metro bundles a style sheet that browser code imports.
+declare module '*.css';

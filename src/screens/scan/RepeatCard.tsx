@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { saveAsRefill, type WaitingProposal } from '@/diary/prescriptions/scan';
+import { readAmount } from '@/domain/medications/amounts';
+import type { Medication } from '@/domain/medications/schema';
+import { currentVersion } from '@/domain/medications/versions';
+import { nameWithStrength, scheduleText, unitsText } from '@/domain/medications/words';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Columns } from '@/ui/Columns';
+import { Dialog } from '@/ui/Dialog';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { useToast } from '@/ui/toast';
+import { useFormats, useNow } from '../shared/device';
+import { useWrite } from '../shared/useWrite';
+
+interface Props {
+  medication: Medication;
+  proposal: WaitingProposal;
+  onChangeDose: () => void;
+}
+
+const compact = (strength: string) => strength.toLowerCase().replaceAll(' ', '');
+
+/** The choices for a medication that is already in the diary. Neither adds a second schedule. */
+export function RepeatCard({ medication, proposal, onChangeDose }: Props) {
+  const formats = useFormats();
+  const write = useWrite();
+  const toast = useToast();
+  const version = currentVersion(medication, useNow());
+  const { strength, supply, unit } = proposal.values;
+  const differs =
+    !!strength && !!version.strength && compact(strength) !== compact(version.strength);
+  const [refill, setRefill] = useState<{ quantity: string; problem?: string }>();
+  const printed = (unit ?? 'tablet') === version.unit ? String(supply ?? '') : '';
+
+  async function saveRefill(quantity: string) {
+    const { value = null, problem } = readAmount(quantity);
+    if (problem && quantity.trim()) return setRefill({ quantity, problem });
+    if (await write((tx) => saveAsRefill(tx, proposal, medication.id, value))) {
+      toast(value ? 'Refill added' : 'Prescription saved');
+    }
+  }
+
+  return (
+    <Card
+      tone="soft"
+      gap="md"
+      title={`You already take ${nameWithStrength(medication.name, version)}`}
+    >
+      <Text>{scheduleText(version, formats)}</Text>
+      {differs && <Text variant="bodyStrong">This prescription is for {strength}.</Text>}
+      <Columns minWidth={150} gap="sm">
+        <Button
+          label="Change its dose"
+          variant={differs ? 'primary' : 'outline'}
+          onPress={onChangeDose}
+        />
+        <Button
+          label="Add a refill"
+          variant={differs ? 'outline' : 'primary'}
+          onPress={() => setRefill({ quantity: printed })}
+        />
+      </Columns>
+      {refill && (
+        <Dialog
+          title="Add a refill"
+          message="Its schedule and reminders stay as they are."
+          onClose={() => setRefill(undefined)}
+          footer={<Button label="Save refill" onPress={() => void saveRefill(refill.quantity)} />}
+        >
+          <TextField
+            label={`Quantity (${unitsText(version.unit)})`}
+            hint="Leave empty to keep only the photo."
+            inputMode="decimal"
+            value={refill.quantity}
+            error={refill.problem}
+            onChangeText={(quantity) => setRefill({ quantity })}
+          />
+        </Dialog>
+      )}
+    </Card>
+  );
+}
