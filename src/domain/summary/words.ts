@@ -1,3 +1,5 @@
+import type { CheckIn } from '../checkIns/schema';
+import { RATING_NAMES, RATINGS, SEVERITY_NAMES } from '../checkIns/terms';
 import { type Change, changeText } from '../medications/changes';
 import { counted } from '../text/words';
 import type { Day } from '../time/days';
@@ -30,3 +32,12 @@ export const datedChange = (change: Change, formats: Formats, today?: Day) =>
 /** "Sertraline 50 → 100 mg on 26 Mar", "Zopiclone stopped on 28 Mar". */
 export const namedChange = (name: string, change: Change, formats: Formats, today?: Day) =>
   `${name} ${datedChange(change, formats, today).replace(/^[A-Z]/, (first) => first.toLowerCase())}`;
+
+/** "Anxiety mild", "Nausea": what a check-in holds besides its mood, sleep and note. */
+export const symptomWords = (checkIn: CheckIn): string[] => [
+  ...RATINGS.flatMap((rating) => {
+    const severity = SEVERITY_NAMES[checkIn[rating] ?? -1];
+    return severity ? `${RATING_NAMES[rating]} ${severity.toLowerCase()}` : [];
+  }),
+  ...(checkIn.sideEffects ?? []),
+];

@@ -1,0 +1,126 @@
+import { adherenceOf } from '@/domain/doses/adherence';
+import type { Dose } from '@/domain/doses/doses';
+import { doseAmountText, doseText, scheduleText } from '@/domain/medications/words';
+import type { Course } from '@/domain/summary/courses';
+import { groupBy } from '@/domain/summary/groupBy';
+import { datedChange, NO_FIGURE } from '@/domain/summary/words';
+import { counted, dotted } from '@/domain/text/words';
+import { type DayRange, daysBetween } from '@/domain/time/days';
+import { type Content, html } from '../html';
+import { type Context, dateText, rangeText, table } from './context';
+import { ADHERENCE_NOTE, COUNT_COLUMNS, countCells, takenOnlyCells } from './medicationTable';
+
+/** A row for each strength and amount, as they were at the time. */
+function doseTable(context: Context, { doses, isAsNeeded }: Course) {
+  const settled = doses.filter(({ status, answer }) =>
+    answer?.unscheduled ? status === 'taken' : status !== 'pending' && status !== 'unreadable',
+  );
+  const groups = groupBy(
+    settled,
+    ({ strength, amount, unit, answer }) => `${answer?.unscheduled} ${amount} ${unit} ${strength}`,
+  );
+  const rows = [...groups.values()].map((group) => {
+    const [first] = group;
+    const unscheduled = first.answer?.unscheduled;
+    return [
+      dotted(
+        doseAmountText(first, context.formats),
+        unscheduled && (isAsNeeded ? 'as needed' : 'extra'),
+      ) || NO_FIGURE,
+      rangeText(context, { from: first.day, to: (group.at(-1) ?? first).day }),
+      ...(unscheduled ? takenOnlyCells(group.length) : countCells(adherenceOf(group))),
+    ];
+  });
+  return rows.length > 0 && table([['Dose'], ['Dates', 196], ...COUNT_COLUMNS], rows);
+}
+
+/** "3 Mar, 7 Mar – 9 Mar". */
+function runsOfDays(context: Context, doses: readonly Dose[]): string[] {
+  const runs: DayRange[] = [];
+  for (const { day } of doses) {
+    const run = runs.at(-1);
+    if (run && daysBetween(run.to, day) <= 1) run.to = day;
+    else runs.push({ from: day, to: day });
+  }
+  return runs.map((run) => rangeText(context, run));
+}
+
+const withReason = (text: string, reason: string | undefined) =>
+  reason ? html`${text} (<bdi>${reason}</bdi>)` : text;
+
+const listLine = (title: string, items: readonly Content[]) =>
+  items.length > 0 &&
+  html`<p><b>${title}:</b> ${items.map((item, index) => [index > 0 && '; ', item])}</p>`;
+
+function courseEntry(context: Context, course: Course) {
+  const { formats, plainYear } = context;
+  const { name, latest, changes, doses, unscheduled, isAsNeeded } = course;
+  const withStatus = (status: Dose['status']) => doses.filter((dose) => dose.status === status);
+  const later = doses.filter(({ answer }) => answer?.recordedLater).length;
+  const takenOn = [...groupBy(unscheduled, ({ day }) => day)].map(
+    ([day, { length }]) => `${dateText(context, day)}${length > 1 ? ` (${length} doses)` : ''}`,
+  );
+  const state = latest.state !== 'active' && latest.state;
+  return html`<article>
+    <h3><bdi>${name}</bdi></h3>
+    <p class="quiet">
+      ${dotted(latest.strength, scheduleText(latest, formats), latest.schedule.type !== 'historyOnly' && state)}
+    </p>
+    ${[
+      doseTable(context, course),
+      listLine(
+        'Changes',
+        changes.map((change) =>
+          withReason(datedChange(change, formats, plainYear), change.version.reason),
+        ),
+      ),
+      listLine(
+        'Skipped',
+        withStatus('skipped').map(({ day, answer }) =>
+          withReason(dateText(context, day), answer?.reason),
+        ),
+      ),
+      listLine('Days with a dose not recorded', runsOfDays(context, withStatus('missed'))),
+      listLine(isAsNeeded ? 'Taken' : 'Extra doses', takenOn),
+      listLine('Recorded later', later > 0 ? [counted(later, 'dose')] : []),
+    ]}
+  </article>`;
+}
+
+export function medicationsSection(context: Context) {
+  const { courses } = context.summary;
+  return (
+    courses.length > 0 &&
+    html`<h2>Medications and adherence</h2>
+      <p class="note">${ADHERENCE_NOTE}</p>
+      ${courses.map((course) => courseEntry(context, course))}`
+  );
+}
+
+export function triedSection({ summary: { tried }, formats }: Context) {
+  const rows = tried.flatMap(({ name, spells, highest }) =>
+    spells.map(({ from, to, reason }, index) => [
+      index === 0 && html`<b><bdi>${name}</bdi></b>`,
+      to ? formats.range({ from, to }) : `Since ${formats.date(from)}`,
+      index === 0 &&
+        (highest
+          .map((version) => doseText(version, formats))
+          .filter(Boolean)
+          .join('; ') ||
+          NO_FIGURE),
+      to ? html`<bdi>${reason ?? 'None given'}</bdi>` : 'Not stopped',
+    ]),
+  );
+  const columns = [
+    ['Medication', 160],
+    ['Dates', 180],
+    ['Highest dose', 150],
+    ['Reason for stopping'],
+  ] as const;
+  return (
+    rows.length > 0 &&
+    html`<h2>Medications I have tried</h2>
+      <p class="note">From the whole diary, not only these dates.</p>
+      ${table(columns, rows)}`
+  );
+}

@@ -1,0 +1,103 @@
+// The only module that touches echarts. It is large, so reach it through `import()` alone.
+// The package's index files would bring in every kind of chart, since Metro drops no unused code.
+import 'echarts/lib/chart/custom';
+import 'echarts/lib/chart/line';
+import 'echarts/lib/component/gridSimple';
+import { init, use as install } from 'echarts/core';
+import { SVGRenderer } from 'echarts/renderers';
+import type { Graph } from './layout';
+import type { Mark } from './marks';
+import { SCORES } from './plot';
+
+install(SVGRenderer);
+
+/** A day this wide has room for its score inside its dot. */
+const NUMBERED_DOT_WIDTH = 12;
+const DOT_WIDTH = 5;
+
+function toElement(mark: Mark, { look }: Graph) {
+  if ('path' in mark) {
+    return { type: 'path', shape: { pathData: mark.path }, style: { fill: 'none', ...mark.paint } };
+  }
+  const { text, x, y, lettering } = mark;
+  const regular = look.medium === 'screen' ? 500 : 400;
+  return {
+    type: 'text',
+    x,
+    y,
+    style: {
+      text,
+      fill: lettering.fill,
+      align: lettering.align ?? 'left',
+      verticalAlign: 'middle',
+      fontFamily: look.fontFamily,
+      fontSize: lettering.size,
+      fontWeight: lettering.bold ? 600 : regular,
+    },
+  };
+}
+
+function moodLine({ points, look, axis }: Graph) {
+  const { colors, medium, fontFamily } = look;
+  const isNumbered = medium === 'paper' && axis.dayWidth >= NUMBERED_DOT_WIDTH;
+  const dotSize = isNumbered ? Math.min(14, axis.dayWidth - 1) : 8;
+  return {
+    type: 'line',
+    z: 3,
+    clip: false,
+    connectNulls: false,
+    emphasis: { disabled: true },
+    lineStyle: { color: colors.accent, width: 1.7, join: 'round' },
+    label: {
+      show: isNumbered,
+      position: 'inside',
+      color: colors.onAccent,
+      fontFamily,
+      fontSize: dotSize * 0.68,
+      fontWeight: 600,
+    },
+    data: points.map(({ x, width, mood }, index) => {
+      if (!mood) return { value: [x, null] };
+      const isAlone = !points[index - 1]?.mood && !points[index + 1]?.mood;
+      const hasRoom = width >= DOT_WIDTH;
+      return {
+        value: [x, mood.mean],
+        symbol: hasRoom || isAlone ? 'circle' : 'none',
+        symbolSize: Math.max(4.5, Math.min(dotSize, width - 1)),
+        itemStyle: {
+          color: look.swatch(mood.mean).fill,
+          borderColor: colors.text,
+          borderWidth: 0.8,
+        },
+      };
+    }),
+  };
+}
+
+export function toSvg(graph: Graph): string {
+  const { width, height, axis, plot } = graph;
+  const chart = init(null, null, { renderer: 'svg', ssr: true, width, height });
+  try {
+    const surroundings = {
+      type: 'custom',
+      coordinateSystem: 'none',
+      silent: true,
+      data: [0],
+      renderItem: () => ({
+        type: 'group',
+        children: graph.marks.map((mark) => toElement(mark, graph)),
+      }),
+    };
+    chart.setOption({
+      animation: false,
+      grid: { left: axis.left, width: axis.right - axis.left, ...plot, outerBoundsMode: 'none' },
+      xAxis: { type: 'value', min: axis.left, max: axis.right, show: false },
+      yAxis: { type: 'value', min: 0.5, max: SCORES.length + 0.5, show: false },
+      series: [surroundings, moodLine(graph)],
+    });
+    // The style sheet holds only hover effects, which neither paper nor a phone has.
+    return chart.renderToSVGString().replace(/<style[^]*<\/style>/, '');
+  } finally {
+    chart.dispose();
+  }
+}
