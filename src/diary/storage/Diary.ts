@@ -116,8 +116,8 @@ export class Diary {
 
   /** Lets waiting writes finish, then drops the key and everything decrypted. */
   close(): Promise<void> {
-    this.listeners.clear();
     return this.inTurn(() => {
+      this.listeners.clear();
       this.open = null;
     });
   }

@@ -16,3 +16,5 @@ export const linesOf = (text: string) =>
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean);
+
+export const capitalised = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
