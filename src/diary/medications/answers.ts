@@ -41,7 +41,10 @@ async function record(tx: Transaction, keys: readonly DoseKey[], outcome: Outcom
     await tx.addEntries('answers', [answer]);
     recorded.push(answer);
   }
-  if (recorded.length > 0) await rollSupplies(tx);
+  if (recorded.length === 0) return recorded;
+  await rollSupplies(tx);
+  // A restored diary has medications, and no zone to notice a change from.
+  if (tx.setting('zone') === undefined) tx.set('zone', when.zone);
   return recorded;
 }
 
@@ -88,24 +91,17 @@ export async function changeAnswer(
 
   if (outcome === 'skipped' && reason?.trim()) answer.reason = reason.trim();
   if (outcome === 'taken' && takenAt) answer.takenAt = takenAt;
-  if (answer.takenAt && answer.takenAt !== oldTakenAt) {
-    checkTakenAt(answer.takenAt, tx.now);
-    if (answer.unscheduled) {
-      answer.day = dayOf(answer.takenAt);
-      answer.time = timeOf(answer.takenAt);
-      answer.recordedLater = true;
-    }
-  }
+  if (answer.takenAt && answer.takenAt !== oldTakenAt) checkTakenAt(answer.takenAt, tx.now);
   await tx.addEntries('answers', [answer]);
 }
 
-/** An as-needed or extra dose, taken now unless `at` is earlier. One `slot` is logged once. */
+/** An as-needed or extra dose, taken now unless `at` is earlier. */
 export async function logDose(
   tx: Transaction,
   medicationId: string,
-  dose: { at?: LocalTime; amount?: number; slot?: string } = {},
+  dose: { at?: LocalTime; amount?: number } = {},
 ): Promise<Answer> {
-  const { at = localTime(tx.now), slot = tx.newId() } = dose;
+  const { at = localTime(tx.now) } = dose;
   checkTakenAt(at, tx.now);
   const medication = tx.get('medications', medicationId);
   const isEarlier = at < localTime(tx.now);
@@ -114,7 +110,7 @@ export async function logDose(
     medicationId,
     day: dayOf(at),
     time: timeOf(at),
-    slot,
+    slot: tx.newId(),
     unscheduled: true,
     outcome: 'taken',
     strength: version.strength,
@@ -124,7 +120,6 @@ export async function logDose(
     takenAt: at,
     ...(isEarlier && { recordedLater: true }),
   };
-  await tx.removeEntries('answers', oneDay(answer.day), isKnownBy(answer));
   await tx.addEntries('answers', [answer]);
   await rollSupplies(tx);
   return answer;

@@ -10,9 +10,9 @@ import {
 } from '@/domain/medications/edits';
 import type { TypedRegimen } from '@/domain/medications/regimen';
 import { removeStep, type Rewrite, rewriteDose } from '@/domain/medications/regimenEdits';
-import type { ChangeNote, Medication } from '@/domain/medications/schema';
+import type { ChangeNote, Medication, Regimen } from '@/domain/medications/schema';
 import { countedSupply } from '@/domain/medications/supply';
-import { type Step, withSteps } from '@/domain/medications/taper';
+import { type Step, withDoseFrom, withSteps } from '@/domain/medications/taper';
 import {
   caughtUp,
   CLOCK_BEHIND,
@@ -24,6 +24,7 @@ import { isCurrent, medicationStatus, startDayOf } from '@/domain/medications/ve
 import { Refusal } from '@/domain/refusal';
 import { addDays, ALL_DAYS, type Day, type DayRange } from '@/domain/time/days';
 import { dayOf, type LocalTime, localTime, type Now } from '@/domain/time/wallClock';
+import { removeUnusedPrescriptions } from '../prescriptions/prescriptions';
 import type { Transaction } from '../storage/Transaction';
 import { countSupply, updateMedication } from './supply';
 
@@ -34,6 +35,8 @@ export interface MedicationInput
   /** A scanned prescription to link. */
   prescriptionId: string;
 }
+
+export const medicationDraftId = (id = 'new', purpose = '') => `medication:${id}:${purpose}`;
 
 const answersOf = (id: string) => (answer: Answer) => answer.medicationId === id;
 
@@ -79,6 +82,7 @@ export function addMedication(
   const { name, regimen, startDay = tx.now.day, endDay = null, supply = null } = input;
   const id = tx.newId();
   const entered = localTime(tx.now);
+  if (!tx.all('medications').some((other) => isCurrent(other, tx.now))) tx.set('zone', tx.now.zone);
   tx.put('medications', {
     id,
     name,
@@ -141,6 +145,9 @@ export async function correctDose(tx: Transaction, id: string, at: LocalTime, do
 export const planSteps = (tx: Transaction, id: string, steps: readonly Step[], note?: ChangeNote) =>
   editVersions(tx, id, (versions) => withSteps(versions, steps, tx.now, note));
 
+export const planDose = (tx: Transaction, id: string, day: Day, dose: Regimen, note?: ChangeNote) =>
+  editVersions(tx, id, (versions) => withDoseFrom(versions, day, dose, tx.now, note));
+
 export const removePlannedStep = (tx: Transaction, id: string, from: LocalTime) =>
   editVersions(tx, id, (versions) => {
     if (from <= localTime(tx.now)) throw new Refusal('This step has already begun.');
@@ -164,12 +171,17 @@ export async function deleteMedication(
   id: string,
   { keepHistory }: { keepHistory: boolean },
 ) {
+  const medication = tx.get('medications', id);
+  for (const draft of tx.all('drafts')) {
+    if (draft.id.startsWith(medicationDraftId(id))) tx.remove('drafts', draft.id);
+  }
   if (keepHistory) {
-    if (isCurrent(tx.get('medications', id), tx.now)) await stopMedication(tx, id);
+    if (isCurrent(medication, tx.now)) await stopMedication(tx, id);
     updateMedication(tx, id, { deleted: true, remindersOn: false, supply: null });
   } else {
     await tx.removeEntries('answers', ALL_DAYS, answersOf(id));
     tx.remove('medications', id);
+    await removeUnusedPrescriptions(tx, medication.prescriptionIds);
   }
 }
 

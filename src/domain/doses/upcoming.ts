@@ -1,10 +1,10 @@
-import type { Medication } from '../medications/schema';
 import { startOf, versionAt } from '../medications/versions';
 import { ascending } from '../order';
 import type { History } from '../records';
 import { addDays, type Day, type DayRange } from '../time/days';
 import { localTime, MINUTE_MS, type Now, toInstant } from '../time/wallClock';
 import { type Dose, dosesIn } from './doses';
+import type { Timed } from './schedule';
 import type { Answer } from './schema';
 
 /** Days from today. Most questions are settled by the first stretch or two. */
@@ -16,7 +16,7 @@ export const daysAround = (now: Now): DayRange => ({
   to: addDays(now.day, 2),
 });
 
-function mayHaveDosesFrom(medication: Medication, day: Day) {
+function mayHaveDosesFrom(medication: Timed, day: Day) {
   const inForce = versionAt(medication, startOf(day));
   return medication.versions.some(
     ({ from, state, schedule }) =>
@@ -25,7 +25,7 @@ function mayHaveDosesFrom(medication: Medication, day: Day) {
 }
 
 /** In order, for a little over a year. `answers` must cover `daysAround`. */
-export function* pendingDoses(medication: Medication, answers: History<Answer>, now: Now) {
+export function* pendingDoses(medication: Timed, answers: History<Answer>, now: Now) {
   let { from } = daysAround(now);
   for (const days of STRETCHES) {
     if (!mayHaveDosesFrom(medication, from)) return;
@@ -39,7 +39,7 @@ export function* pendingDoses(medication: Medication, answers: History<Answer>, 
 const isAhead = (dose: Dose, now: Now) => toInstant(localTime(dose), now.zone) + MINUTE_MS > now.at;
 
 /** The first unanswered dose whose time has not passed. */
-export function nextDose(medications: readonly Medication[], answers: History<Answer>, now: Now) {
+export function nextDose(medications: readonly Timed[], answers: History<Answer>, now: Now) {
   const firsts = medications.flatMap((medication) => {
     for (const dose of pendingDoses(medication, answers, now)) if (isAhead(dose, now)) return dose;
     return [];
@@ -49,7 +49,7 @@ export function nextDose(medications: readonly Medication[], answers: History<An
 
 /** The unanswered doses from now until the same time `days` later. */
 export function dosesAhead(
-  medications: readonly Medication[],
+  medications: readonly Timed[],
   answers: History<Answer>,
   now: Now,
   days: number,

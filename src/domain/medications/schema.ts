@@ -64,6 +64,8 @@ export const medicationSchema = z.object({
   /** Deleted, with its dose history kept. */
   deleted: z.boolean(),
   importId: id.optional(),
+  /** Its name in the imported file, so that a later export finds it after a rename. */
+  importedAs: z.string().optional(),
   createdAt: epochMs,
   updatedAt: epochMs,
 });

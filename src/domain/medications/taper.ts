@@ -1,15 +1,18 @@
 import { Refusal } from '../refusal';
 import { addDays, type Day } from '../time/days';
 import type { Formats } from '../time/formats';
-import type { Now } from '../time/wallClock';
+import { localTime, type Now } from '../time/wallClock';
 import { readStrength, tidy, typedAmount } from './amounts';
 import { setEndDay, stop } from './courseEdits';
-import { amountsOf, mapAmounts, type TypedRegimen } from './regimen';
+import { amountsOf, mapAmounts, type TypedRegimen, withDoseOf } from './regimen';
 import { editRegimen, removeStep } from './regimenEdits';
 import type { ChangeNote, Regimen } from './schema';
 import { MEDICATION_LIMITS } from './terms';
 import type { Versions } from './timeline';
-import { currentVersion, startOf } from './versions';
+import { currentVersion, startOf, versionAt } from './versions';
+
+const NO_CHANGE = 'That is the dose already.';
+const TOO_EARLY = 'A step cannot begin before today.';
 
 /** From this day on. No regimen means none is taken any more. */
 export interface Step<Taken = TypedRegimen> {
@@ -26,6 +29,29 @@ export interface Taper {
   firstDay: Day;
 }
 
+/** The dose that a first step on this day would start from. */
+export const doseBefore = (medication: { versions: Versions }, day: Day, now: Now) =>
+  day > now.day
+    ? versionAt(medication, `${addDays(day, -1)}T23:59`)
+    : currentVersion(medication, now);
+
+/** One step of strength and amounts, which leaves that day's times and all other steps alone. */
+export function withDoseFrom(
+  versions: Versions,
+  day: Day,
+  dose: Regimen,
+  now: Now,
+  note?: ChangeNote,
+) {
+  if (day < now.day) throw new Refusal(TOO_EARLY);
+  const isToday = day === now.day;
+  const timed = versionAt({ versions }, isToday ? localTime(now) : startOf(day));
+  const applies = isToday ? 'now' : { from: day };
+  const edited = editRegimen(versions, withDoseOf(dose, timed), now, { ...note, applies });
+  if (edited.versions === versions) throw new Refusal(NO_CHANGE);
+  return edited.versions;
+}
+
 /** Spells out a taper or titration. The last step is smaller if that is all that is left. */
 export function taperSteps(start: Regimen, taper: Taper, formats: Formats): Step<Regimen>[] {
   const { vary, by, everyDays, until, firstDay } = taper;
@@ -35,7 +61,7 @@ export function taperSteps(start: Regimen, taper: Taper, formats: Formats): Step
   }
   const figures = strength ? [strength.value] : amountsOf(start);
   const count = Math.max(...figures.map((from) => Math.ceil(tidy(Math.abs(until - from) / by))));
-  if (!(count > 0)) throw new Refusal('That is the dose already.');
+  if (!(count > 0)) throw new Refusal(NO_CHANGE);
   if (count > MEDICATION_LIMITS.steps) {
     throw new Refusal(`That makes more than ${MEDICATION_LIMITS.steps} steps.`);
   }
@@ -64,7 +90,7 @@ export function taperSteps(start: Regimen, taper: Taper, formats: Formats): Step
 export function withSteps(versions: Versions, steps: readonly Step[], now: Now, note?: ChangeNote) {
   const [first] = steps;
   if (!first) return versions;
-  if (first.day < now.day) throw new Refusal('A step cannot begin before today.');
+  if (first.day < now.day) throw new Refusal(TOO_EARLY);
   if (currentVersion({ versions }, now).state === 'stopped') {
     throw new Refusal('This medication is stopped. Restart it first.');
   }

@@ -4,7 +4,8 @@ import type { ScreenLoaders } from '../shared/navigation';
 declare module '../shared/navigation' {
   interface Routes {
     MedicationDetail: { id: string };
-    MedicationEdit: { id?: string; visitId?: string; proposalDraftId?: string } | undefined;
+    MedicationEdit:
+      { id?: string; visitId?: string; proposalDraftId?: string; restart?: true } | undefined;
     DoseHistory: { id: string; day?: Day };
     CatchUp: { day?: Day } | undefined;
   }
