@@ -25,6 +25,8 @@ module.exports = defineConfig([
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
       eqeqeq: ['error', 'smart'],
+      // Playwright reads a fixture's needs from such a pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // tsc checks the same, without parsing every imported package again.
       'import/default': 'off',
       'import/export': 'off',

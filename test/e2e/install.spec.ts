@@ -6,7 +6,6 @@ import { staticHost, type StaticHost } from './support/staticHost';
 import { expect, test as base } from './support/test';
 
 const test = base.extend<{ site: string; host: StaticHost }>({
-  // Playwright reads a fixture's needs from its first argument's pattern.
   site: async ({}, provide, testInfo) => {
     const site = testInfo.outputPath('site');
     cpSync('dist', site, { recursive: true });
