@@ -4,72 +4,82 @@ import type { Transaction } from './storage/Transaction';
 /** At most this much typing is lost if the app is killed with no warning. */
 const WRITE_AFTER_MS = 500;
 
+/** Changes that are not committed yet, so that a form reopened at once, or on a full disk, has them. */
+const unwrittenByDiary = new WeakMap<Diary, Map<string, object>>();
+
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+const isEmpty = (changes: object) => Object.keys(changes).length === 0;
 
 /**
  * Keeps a form's unsaved changes in a sealed row. Only changed fields are kept, so an old draft
  * never undoes what has happened to the rest of its record since.
  */
 export function keepDraft<Values extends object>(diary: Diary, id: string, untouched: Values) {
+  const unwritten = unwrittenByDiary.get(diary) ?? new Map<string, object>();
+  unwrittenByDiary.set(diary, unwritten);
   const stored = diary.snapshot.records.drafts.find((draft) => draft.id === id);
+  const found = (unwritten.get(id) ?? stored?.values ?? {}) as Partial<Values>;
   let saved: Values | undefined;
-  let unwritten: Values | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const changesIn = (values: Values) =>
-    Object.entries(values).filter(
-      ([field, value]) => !isSame(value, (saved ?? untouched)[field as keyof Values]),
+    Object.fromEntries(
+      Object.entries(values).filter(
+        ([field, value]) => !isSame(value, (saved ?? untouched)[field as keyof Values]),
+      ),
     );
 
-  function store(tx: Transaction, values: Values) {
-    const changes = changesIn(values);
-    if (changes.length === 0) tx.remove('drafts', id);
-    else tx.put('drafts', { id, values: structuredClone(Object.fromEntries(changes)) });
-  }
-
-  function flush() {
+  /** Rejects if the draft could not be stored. It is then kept for the next try. */
+  async function write() {
     clearTimeout(timer);
     timer = undefined;
-    const values = unwritten;
-    unwritten = undefined;
-    if (!values) return;
-    diary
-      .write((tx) => store(tx, values))
-      .catch(() => {
-        // The form still holds the text, the next flush tries again, and Save reports the fault.
-        unwritten ??= values;
-      });
+    if (!unwritten.has(id)) return;
+    const written = await diary.write((tx) => {
+      const values = unwritten.get(id);
+      if (values && isEmpty(values)) tx.remove('drafts', id);
+      else if (values) tx.put('drafts', { id, values });
+      return values;
+    });
+    if (unwritten.get(id) === written) unwritten.delete(id);
   }
 
+  // A failure does not interrupt typing: the form still holds the text, and Save reports the fault.
+  const flush = () => void write().catch(() => undefined);
+
   return {
-    found: stored?.values as Partial<Values> | undefined,
-    store,
+    found: isEmpty(found) ? undefined : found,
+    write,
     flush,
-    differs: (values: Values) => changesIn(values).length > 0,
+    differs: (values: Values) => !isEmpty(changesIn(values)),
     wasSaved: (values: Values) => isSame(values, saved),
 
     note(values: Values) {
-      unwritten = values;
+      unwritten.set(id, structuredClone(changesIn(values)));
       timer ??= setTimeout(flush, WRITE_AFTER_MS);
     },
 
     drop() {
-      unwritten = saved ?? untouched;
+      unwritten.set(id, {});
       flush();
     },
 
-    /** `commit` drops the draft in the transaction that saves the values. */
-    async save(values: Values, commit: (dropDraft: (tx: Transaction) => void) => Promise<boolean>) {
-      const before = saved;
-      const isSaved = await commit((tx) => {
-        tx.remove('drafts', id);
-        saved = structuredClone(values);
-      });
-      if (!isSaved) {
-        saved = before;
-        unwritten ??= values;
+    /** Commits the change and drops the draft in one transaction. */
+    async save(values: Values, change: (tx: Transaction) => unknown) {
+      const submitted = structuredClone(values);
+      clearTimeout(timer);
+      timer = undefined;
+      const noted = unwritten.get(id);
+      unwritten.delete(id);
+      try {
+        await diary.write(async (tx) => {
+          await change(tx);
+          tx.remove('drafts', id);
+        });
+        saved = submitted;
+      } catch (error) {
+        if (noted && !unwritten.has(id)) unwritten.set(id, noted);
+        throw error;
       }
-      return isSaved;
     },
   };
 }

@@ -2,6 +2,7 @@ import type { InitialState } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { RestoredToast } from '@/screens/backup/RestoredToast';
 import { CrashBoundary } from '@/screens/crash/CrashBoundary';
 import { CrashReporting } from '@/screens/crash/CrashReporting';
 import { LockGate } from '@/screens/lock/LockGate';
@@ -47,6 +48,7 @@ export function App({ ports }: { ports: Ports }) {
                     <DialogProvider>
                       <ToastProvider>
                         <Navigation bookmark={bookmark} />
+                        <RestoredToast />
                       </ToastProvider>
                     </DialogProvider>
                   </CrashBoundary>

@@ -7,7 +7,7 @@ import type { Transaction } from '@/diary/storage/Transaction';
 import { useDialogs } from '@/ui/dialogs';
 import { usePorts } from './device';
 import { useDiary } from './diary';
-import { useWrite } from './useWrite';
+import { useAttempt } from './useWrite';
 
 interface Options<Input extends FieldValues, Output> {
   /** One draft per id, such as `visit-record:<visit id>`. */
@@ -24,7 +24,7 @@ export function useDraftForm<Input extends FieldValues, Output>(options: Options
   const diary = useDiary();
   const { lifecycle } = usePorts();
   const { choose } = useDialogs();
-  const write = useWrite();
+  const attempt = useAttempt();
 
   const [untouched] = useState<Input>({ ...options.initial, ...options.chosen });
   const [draft] = useState(() => keepDraft(diary, options.draftId, untouched));
@@ -73,12 +73,7 @@ export function useDraftForm<Input extends FieldValues, Output>(options: Options
           if (draft.wasSaved(form.getValues())) return;
           if (confirm && !(await confirm(values))) return;
           setSaving(true);
-          outcome.saved = await draft.save(form.getValues(), (dropDraft) =>
-            write(async (tx) => {
-              await change(tx, values);
-              dropDraft(tx);
-            }),
-          );
+          outcome.saved = await attempt(draft.save(form.getValues(), (tx) => change(tx, values)));
         })();
       } finally {
         isSubmitting.current = false;
@@ -104,7 +99,7 @@ export function useDraftForm<Input extends FieldValues, Output>(options: Options
           { value: 'discard', label: 'Discard changes', destructive: true },
         ],
       });
-      if (choice === 'keep') return write((tx) => draft.store(tx, form.getValues()));
+      if (choice === 'keep') return attempt(draft.write());
       if (choice === 'discard') draft.drop();
       return choice !== undefined;
     },

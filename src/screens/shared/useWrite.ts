@@ -14,20 +14,29 @@ export function reasonFor(error: unknown): string {
     : 'The device could not write to its storage, which may be full. Nothing was changed. Please try again.';
 }
 
-/** Runs one change. Resolves true once it is committed, or false after saying why it was not. */
-export function useWrite() {
-  const diary = useDiary();
+/** Resolves true when the work is stored, or false after saying why it was not. */
+export function useAttempt() {
   const { alert } = useDialogs();
   return useCallback(
-    async (change: (tx: Transaction) => unknown): Promise<boolean> => {
+    async (storing: Promise<unknown>): Promise<boolean> => {
       try {
-        await diary.write(change);
+        await storing;
         return true;
       } catch (error) {
         void alert({ title: 'Could not save', message: reasonFor(error) });
         return false;
       }
     },
-    [diary, alert],
+    [alert],
+  );
+}
+
+/** Runs one change. Resolves true once it is committed, or false after saying why it was not. */
+export function useWrite() {
+  const diary = useDiary();
+  const attempt = useAttempt();
+  return useCallback(
+    (change: (tx: Transaction) => unknown) => attempt(diary.write(change)),
+    [diary, attempt],
   );
 }
