@@ -1,3 +1,4 @@
+import { fold } from '../../text/fold';
 import type { Scale } from '../reading';
 import type { Scorer } from '../source';
 
@@ -9,8 +10,10 @@ export const roundHalfUp = (value: number) => Math.round(value + 1e-9);
 
 /** With a decimal point or comma. */
 export function readNumber(written: string): number | undefined {
-  const plain = written.trim().replace(',', '.').replace('−', '-');
-  return /^[+-]?(?:\d{1,9}(?:\.\d*)?|\.\d+)$/.test(plain) ? Number(plain) : undefined;
+  const plain = fold(written).trim().replace(',', '.').replace('−', '-');
+  return /^[+-]?(?:\d{1,9}(?:\.\d*)?|\.\d+)(?:e[+-]?\d\d?)?$/.test(plain)
+    ? Number(plain)
+    : undefined;
 }
 
 /** A value's place on its scale, as a score from 1 to 10. */

@@ -43,8 +43,12 @@ export const readTime = (written: string) =>
 export const timeOfDayAt = (seconds: number): TimeOfDay =>
   `${twoDigits(Math.floor(seconds / 3600))}:${twoDigits(Math.floor(seconds / 60) % 60)}`;
 
-const INSTANT = /^(?:19|2[01])\d\d-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)$/;
+const INSTANT =
+  /^((?:19|2[01])\d\d-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-]\d\d):?(\d\d))$/i;
 
 /** An ISO 8601 date and time with its zone. Other text is never left to the engine to guess at. */
-export const readInstant = (written: string): EpochMs | undefined =>
-  INSTANT.test(written) && !Number.isNaN(Date.parse(written)) ? Date.parse(written) : undefined;
+export function readInstant(written: string): EpochMs | undefined {
+  const [, day, time, hours = '+00', minutes = '00'] = INSTANT.exec(written) ?? [];
+  const at = day ? Date.parse(`${day}T${time}${hours}:${minutes}`) : NaN;
+  return Number.isNaN(at) ? undefined : at;
+}

@@ -1,5 +1,5 @@
 import { isCertain, isReadable, readDate } from '../cells/dates';
-import { noteFrom } from '../cells/notes';
+import { keyword, noteFrom } from '../cells/words';
 import { moodsIn, numbersOn, ONE_TO_TEN } from '../cells/scores';
 import { readTime } from '../cells/times';
 import type { Row } from '../file/rows';
@@ -28,7 +28,7 @@ export const bearable: TableFormat = {
     }
 
     return (row) => {
-      if (category(row).toLowerCase() !== 'mood') return undefined;
+      if (keyword(category(row)) !== 'mood') return undefined;
       return {
         row: row.number,
         date: dateOf(row),

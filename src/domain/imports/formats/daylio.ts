@@ -1,8 +1,7 @@
 import { descending } from '../../order';
 import { Refusal } from '../../refusal';
-import { fold } from '../../text/fold';
 import { isReadable, readDate } from '../cells/dates';
-import { noteFrom } from '../cells/notes';
+import { keyword, noteFrom } from '../cells/words';
 import { FIVE_STEPS, moodsIn, scoreOn } from '../cells/scores';
 import { readTime } from '../cells/times';
 import type { Row } from '../file/rows';
@@ -43,8 +42,8 @@ const withoutHtml = (note: string) =>
 function namesOf(moods: ReadonlyMap<string, number>): MoodName[] {
   const names = new Map<string, { name: string; uses: number }>();
   for (const [name, uses] of moods) {
-    const known = names.get(fold(name)) ?? { name, uses: 0 };
-    names.set(fold(name), { ...known, uses: known.uses + uses });
+    const known = names.get(keyword(name)) ?? { name, uses: 0 };
+    names.set(keyword(name), { ...known, uses: known.uses + uses });
   }
   const [defaults = []] = [...DEFAULT_MOODS].sort(
     descending((set) => set.filter((key) => names.has(key)).length),
@@ -102,6 +101,6 @@ export const daylio: TableFormat = {
     if (!moodNames && names.some(({ usualStep }) => !usualStep))
       return { about: 'moodNames', names };
     const steps = moodNames ?? new Map(names.map(({ key, usualStep }) => [key, usualStep]));
-    return (mood) => scoreOn(FIVE_STEPS, steps.get(fold(mood)));
+    return (mood) => scoreOn(FIVE_STEPS, steps.get(keyword(mood)));
   },
 };

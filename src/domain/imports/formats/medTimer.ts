@@ -2,25 +2,47 @@ import { Refusal } from '../../refusal';
 import { type EpochMs, HOUR_MS, MINUTE_MS } from '../../time/wallClock';
 import { isReadable, readDate, type WrittenDate } from '../cells/dates';
 import { readDosage } from '../cells/dosage';
-import { noteFrom } from '../cells/notes';
 import { readInstant } from '../cells/times';
+import { noteFrom } from '../cells/words';
 import type { Row } from '../file/rows';
-import { cellAt, checkComplete, stopsHalfWay, type Table, withoutQuotes } from '../file/table';
+import {
+  cellAt,
+  checkComplete,
+  placeOf,
+  stopsHalfWay,
+  type Table,
+  withoutQuotes,
+} from '../file/table';
+import { cutOff } from '../refusals';
 import type { Entry, TableFormat } from '../source';
 
-const FOUR_COLUMNS = [
-  'time;medicine name;dosage;taken',
-  'time;name;dosage;taken',
-  'zeit;name;dosierung;eingenommen',
-  'temps;nom;posologie;pris',
-  'hora;nombre;dosis;tomado',
+const KNOWN_HEADINGS = [
+  ['time', 'medicine name', 'dosage', 'taken'],
+  ['time', 'name', 'dosage', 'taken'],
+  ['reminded', 'name', 'dosage', 'taken'],
+  ['zeit', 'name', 'dosierung', 'eingenommen'],
+  ['temps', 'nom', 'posologie', 'pris'],
+  ['hora', 'nombre', 'dosis', 'tomado'],
 ];
-const MEDICINE_LIST = 'medicine;dosage;time';
-const [TIME, NAME, DOSAGE, TAKEN, NOTES] = [0, 1, 2, 3, 6];
+const NOTES = 6;
 const FURTHEST_FROM_UTC = 14 * HOUR_MS + MINUTE_MS;
 
-const hasUtcColumns = (headings: readonly string[]) =>
-  headings.length >= 6 && headings.slice(-2).every((heading) => heading.endsWith('(iso 8601)'));
+const isMedicineList = (headings: readonly string[]) => headings.join() === 'medicine,dosage,time';
+
+/** In a language with other words, the two UTC columns give a file away and position does the rest. */
+function layoutOf(headings: readonly string[]) {
+  const named = KNOWN_HEADINGS.map((names) => names.map((name) => placeOf(headings, name))).find(
+    (places) => !places.includes(-1),
+  );
+  const [time = 0, name = 1, dosage = 2, taken = 3] = named ?? [];
+  const utc = headings.flatMap((heading, place) => (/\(iso.?8601\)$/.test(heading) ? place : []));
+  if (headings[utc[0] ?? -1]?.startsWith(`${headings[taken]} (`)) utc.reverse();
+  const [dueUtc = -1, takenUtc = -1] = utc;
+  const fits = named !== undefined || (utc.length === 2 && dueUtc > taken);
+  return { fits, time, name, dosage, taken, dueUtc, takenUtc };
+}
+
+type Layout = ReturnType<typeof layoutOf>;
 
 /** Drops a reading of the local time that no time zone could put beside its UTC twin. */
 function nearInstant(date: WrittenDate, at: EpochMs | undefined): WrittenDate {
@@ -31,71 +53,67 @@ function nearInstant(date: WrittenDate, at: EpochMs | undefined): WrittenDate {
   return { ...date, dayFirst: ifNear(date.dayFirst), monthFirst: ifNear(date.monthFirst) };
 }
 
-/** A semicolon in a note pushes the UTC pair to the right, and a spreadsheet may pad beyond it. */
-function utcPlace({ headings }: Table, row: Row): number | undefined {
-  const last = row.cells.findLastIndex((cell) => cell.trim() !== '');
-  return [last - 1, last].find(
-    (place) => place >= headings.length - 2 && readInstant(cellAt(row, place)) !== undefined,
-  );
-}
+/** How far semicolons in a note have pushed the UTC pair. -1 when the row has no such pair. */
+const shiftOf = (cells: readonly string[], { dueUtc }: Layout) =>
+  dueUtc < 0 ? -1 : cells.slice(dueUtc).findIndex((cell) => readInstant(cell.trim()));
 
-function readDose(table: Table, row: Row): Entry {
+function readDose(row: Row, layout: Layout, delimiter: string): Entry {
   const text = (place: number) => withoutQuotes(cellAt(row, place));
-  const utc = hasUtcColumns(table.headings) ? utcPlace(table, row) : undefined;
-  const [dueAt, takenAt] = utc ? [readInstant(text(utc)), readInstant(text(utc + 1))] : [];
-  const date = nearInstant(readDate(text(TIME)), dueAt);
-  const taken = readDate(text(TAKEN));
+  const shift = Math.max(0, shiftOf(row.cells, layout));
+  const dueAt = readInstant(text(layout.dueUtc + shift));
+  const takenAt = readInstant(text(layout.takenUtc + shift));
+  const date = nearInstant(readDate(text(layout.time)), dueAt);
+  const taken = readDate(text(layout.taken));
+  const { written } = taken;
   // Anything else there means that the cells have slipped, as after a semicolon in a name.
-  if (
-    isReadable(date) &&
-    !/^x?$/i.test(taken.written) &&
-    !isReadable(taken) &&
-    taken.seconds === undefined
-  ) {
-    return {
-      row: row.number,
-      reason: 'it is not clear if the dose was taken',
-      written: taken.written,
-    };
+  const isClear = /^x?$/i.test(written) || isReadable(taken) || taken.seconds !== undefined;
+  if (!isClear)
+    return { row: row.number, reason: 'it is not clear if the dose was taken', written };
+
+  const note = row.cells.slice(NOTES, Math.max(0, layout.dueUtc + shift)).join(delimiter);
+  if (/\d\dZ;\r?\n|\d\dZ\r?\n\d/.test(note)) {
+    throw cutOff(`a spreadsheet has run other rows into the note in row ${row.number}`);
   }
-  const notes = row.cells.slice(NOTES, utc ?? table.headings.length - 2).join(table.delimiter);
   return {
     row: row.number,
     date,
-    medication: text(NAME),
+    medication: text(layout.name),
     answered: nearInstant(taken, takenAt),
     answeredAt: takenAt ?? dueAt,
     facts: {
-      ...readDosage(text(DOSAGE)),
-      outcome: taken.written ? 'taken' : 'skipped',
-      reason: withoutQuotes(noteFrom(notes)) || undefined,
+      ...readDosage(text(layout.dosage)),
+      outcome: written ? 'taken' : 'skipped',
+      reason: withoutQuotes(noteFrom(note)) || undefined,
     },
   };
 }
 
 /** A file that stops inside its last date still has all its cells. */
-function checkLastCell({ rows, endsWithLineBreak }: Table) {
+function checkLastCell({ rows, endsWithLineBreak }: Table, { taken, takenUtc }: Layout) {
   const last = rows.at(-1);
   if (!last || endsWithLineBreak) return;
-  const cell = cellAt(last, last.cells.length - 1);
-  if (/^\d/.test(cell) && readDate(cell).seconds === undefined) throw stopsHalfWay(last);
+  const place = last.cells.length - 1;
+  const cell = cellAt(last, place);
+  const isDateCell = takenUtc < 0 ? place === taken : place >= takenUtc;
+  if (isDateCell && /^\d/.test(cell) && readDate(cell).seconds === undefined)
+    throw stopsHalfWay(last);
 }
 
 /** With no quoting, a line break in a note splits its row. Maps each first part to the whole. */
-function wholeRows(table: Table): Map<Row, Row> {
-  const { length } = table.headings;
+function wholeRows({ rows }: Table, layout: Layout): Map<Row, Row> {
   const wholes = new Map<Row, Row>();
-  let open: string[] = [];
-  for (const row of table.rows) {
-    const stoppedInNote =
-      length > NOTES + 2 && open.length > NOTES && !utcPlace(table, { ...row, cells: open });
-    if (stoppedInNote && (row.cells.length <= TAKEN || !isReadable(readDate(cellAt(row, TIME))))) {
-      const [first, ...rest] = row.cells;
-      open.push(`${open.pop()}\n${first}`);
-      for (const cell of rest) open.push(cell);
+  let unfinished: string[] | undefined;
+  for (const row of rows) {
+    const { cells } = row;
+    if (unfinished && !(cells.length > NOTES && isReadable(readDate(cellAt(row, layout.time))))) {
+      unfinished.push(`${unfinished.pop()}\n${cells[0]}`);
+      for (const cell of cells.slice(1)) unfinished.push(cell);
+      if (cells.some((cell) => readInstant(cell.trim()))) unfinished = undefined;
     } else {
-      open = [...row.cells];
-      wholes.set(row, { ...row, cells: open });
+      const stopsInNote =
+        layout.dueUtc > NOTES && cells.length > NOTES && shiftOf(cells, layout) < 0;
+      unfinished = stopsInNote ? [...cells] : undefined;
+      wholes.set(row, unfinished ? { ...row, cells: unfinished } : row);
     }
   }
   return wholes;
@@ -104,24 +122,24 @@ function wholeRows(table: Table): Map<Row, Row> {
 export const medTimer: TableFormat = {
   format: 'medtimer',
 
-  recognises: (headings) =>
-    hasUtcColumns(headings) || [...FOUR_COLUMNS, MEDICINE_LIST].includes(headings.join(';')),
+  recognises: (headings) => layoutOf(headings).fits || isMedicineList(headings),
 
   // MedTimer writes semicolons and no quoting. Anything else has been through a spreadsheet.
   isUnquoted: (line) => line.includes(';') && !line.includes('"'),
 
   readerFor(table) {
-    if (table.headings.join(';') === MEDICINE_LIST) {
+    if (isMedicineList(table.headings)) {
       throw new Refusal(
         'This is MedTimer’s list of medicines, which holds no history. Export the events instead.',
       );
     }
-    const wholes = wholeRows(table);
-    checkComplete({ ...table, rows: [...wholes.values()] }, NAME);
-    checkLastCell(table);
+    const layout = layoutOf(table.headings);
+    const wholes = wholeRows(table, layout);
+    checkComplete({ ...table, rows: [...wholes.values()] }, Math.max(layout.dosage, layout.dueUtc));
+    checkLastCell(table, layout);
     return (row) => {
       const whole = wholes.get(row);
-      return whole && readDose(table, whole);
+      return whole && readDose(whole, layout, table.delimiter);
     };
   },
 };

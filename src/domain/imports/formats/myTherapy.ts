@@ -1,7 +1,7 @@
 import type { Answer } from '../../doses/schema';
 import { readDate } from '../cells/dates';
 import { readDosage } from '../cells/dosage';
-import { noteFrom } from '../cells/notes';
+import { keyword, noteFrom } from '../cells/words';
 import { checkComplete, column, hasHeadings, placeOf, textColumn } from '../file/table';
 import type { TableFormat } from '../source';
 
@@ -29,8 +29,8 @@ export const myTherapy: TableFormat = {
     const note = textColumn(table, 'note');
 
     return (row) => {
-      if (type(row).toLowerCase() !== 'drug') return undefined;
-      const outcome = OUTCOMES.get(status(row).toLowerCase().replace(/[_-]/, ' '));
+      if (keyword(type(row)) !== 'drug') return undefined;
+      const outcome = OUTCOMES.get(keyword(status(row)).replace(/[_-]/, ' '));
       const isAsNeeded = scheduled(row) === '';
       if (!outcome || (isAsNeeded && outcome !== 'taken')) {
         const reason = outcome ? 'the dose was neither due nor taken' : 'the status is not known';

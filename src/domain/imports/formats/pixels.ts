@@ -1,13 +1,13 @@
 import { z } from '../../zod';
 import { readDate } from '../cells/dates';
-import { noteFrom } from '../cells/notes';
+import { keyword, noteFrom } from '../cells/words';
 import { FIVE_STEPS, numbersOn } from '../cells/scores';
 import type { JsonFormat } from '../source';
 
 const daySchema = z.object({
   date: z.string(),
   type: z.string().nullish(),
-  scores: z.array(z.union([z.number(), z.string()])),
+  scores: z.array(z.union([z.number(), z.string(), z.null()])),
   notes: z.string().nullish(),
 });
 
@@ -22,7 +22,7 @@ export const pixels: JsonFormat = {
   read(json, row) {
     const day = daySchema.safeParse(json).data;
     if (!day) return { row, reason: 'the entry is not as Pixels writes one', written: '' };
-    if (day.type && day.type.trim().toLowerCase() !== 'mood') return undefined;
+    if (day.type && keyword(day.type) !== 'mood') return undefined;
     return {
       row,
       date: readDate(day.date),

@@ -1,7 +1,7 @@
 import { dayOf, HOUR_MS, toLocalTime } from '../../time/wallClock';
 import { z } from '../../zod';
 import { readDate } from '../cells/dates';
-import { noteFrom } from '../cells/notes';
+import { keyword, noteFrom } from '../cells/words';
 import { moodsIn, scoreOn } from '../cells/scores';
 import { readInstant } from '../cells/times';
 import type { JsonFormat } from '../source';
@@ -50,12 +50,13 @@ export const pixy: JsonFormat = {
     const date = readDate(item.date ?? '');
     const at = readInstant(item.dateTime ?? '');
     // One of Pixy's date pickers moves `dateTime` and leaves `date` behind.
-    const isStale = at !== undefined && !couldFallOn(date.dayFirst, at);
+    const isStale =
+      at !== undefined && ![date.dayFirst, date.monthFirst].some((day) => couldFallOn(day, at));
     return {
       row,
       date: isStale ? readDate(dayOf(toLocalTime(at, zone))) : date,
       order: at,
-      moods: moodsIn(item.rating.trim().toLowerCase()),
+      moods: moodsIn(keyword(item.rating)),
       note: noteFrom(item.message ?? ''),
     };
   },

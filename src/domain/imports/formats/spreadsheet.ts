@@ -1,5 +1,5 @@
 import { isReadable, readDate } from '../cells/dates';
-import { noteFrom } from '../cells/notes';
+import { noteFrom } from '../cells/words';
 import { moodsIn, ONE_TO_TEN, readNumber, scoreOn } from '../cells/scores';
 import { readTime } from '../cells/times';
 import type { Row } from '../file/rows';
