@@ -1,14 +1,11 @@
 import { ascending } from '../order';
-import { fold } from '../text/fold';
 import type { Day } from '../time/days';
 import { localTime, toInstant } from '../time/wallClock';
 import { type DateOrder, dayIn, type WrittenDate } from './cells/dates';
 import { timeOfDayAt } from './cells/times';
+import { medicationKey } from './medications';
 import type { ImportedDose, Reading } from './reading';
 import type { DoseEntry } from './source';
-
-/** "Lithium 400mg" and "lithium 400 mg" are one medication. */
-export const medicationKey = (name: string) => fold(name).replace(/\s/g, '');
 
 const LONGEST_NAME = 200;
 

@@ -2,19 +2,6 @@ import type { CheckIn } from '../checkIns/schema';
 import type { Answer } from '../doses/schema';
 import type { DateOrder } from './cells/dates';
 
-export const FORMAT_NAMES = {
-  diary: 'Diary check-ins',
-  daylio: 'Daylio',
-  bearable: 'Bearable',
-  pixy: 'Pixy',
-  pixels: 'Pixels',
-  medtimer: 'MedTimer',
-  mytherapy: 'MyTherapy',
-  spreadsheet: 'Spreadsheet',
-};
-
-export type Format = keyof typeof FORMAT_NAMES;
-
 /** A scale may run downwards, like school marks. */
 export interface Scale {
   worst: number;
@@ -57,7 +44,8 @@ export interface Unusable {
 
 /** What a file holds, oldest first. */
 export interface Reading {
-  format: Format;
+  /** The name of the app that it came from. */
+  format: string;
   checkIns: ImportedCheckIn[];
   doses: ImportedDose[];
   unusable: Unusable[];

@@ -4,7 +4,7 @@ import type { WrittenDate } from './cells/dates';
 import type { Row } from './file/rows';
 import type { Table } from './file/table';
 import { eachPaced, type Pace } from './pace';
-import type { Format, ImportedCheckIn, Question, Replies, Unusable } from './reading';
+import type { ImportedCheckIn, Question, Replies, Unusable } from './reading';
 
 /** One row of a file, before anything is settled that takes the whole file to know. */
 export interface DatedEntry {
@@ -36,7 +36,7 @@ export type Entry = MoodEntry | DoseEntry | Unusable;
 
 /** A file whose format is known. */
 export interface Source {
-  format: Format;
+  format: string;
   entries: Entry[];
   /** Given each mood in the file with its number of uses. Absent in a file of doses. */
   scoring?: (moods: ReadonlyMap<string, number>, replies: Replies) => Scorer | Question;

@@ -11,13 +11,25 @@ export type Columns<Item> = Record<string, (item: Item) => Cell>;
 const NEEDS_GUARD = /^'*(?:[\t\r\n]|[\s\0]*[=+\-@＝＋－＠])/;
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';
+const ROWS_PER_PIECE = 2000;
 
-export function toCsv<Item>(columns: Columns<Item>, items: readonly Item[]): string {
+/** Some of a file's text, with how much of the file is then done, from 0 to 1. */
+export interface Piece {
+  text: string;
+  done: number;
+}
+
+export function* csvPieces<Item>(items: readonly Item[], columns: Columns<Item>): Generator<Piece> {
+  yield { text: `${BYTE_ORDER_MARK}${Object.keys(columns).join(',')}\r\n`, done: 0 };
   const cells = Object.values(columns);
-  const rows = items.map((item) => cells.map((cellOf) => cellOf(item)));
   const quotes = (cell: Cell) => typeof cell === 'string';
-  const body = Papa.unparse(rows, { quotes, escapeFormulae: NEEDS_GUARD });
-  return `${BYTE_ORDER_MARK}${Object.keys(columns).join(',')}\r\n${body && `${body}\r\n`}`;
+  for (let start = 0; start < items.length; start += ROWS_PER_PIECE) {
+    const rows = items
+      .slice(start, start + ROWS_PER_PIECE)
+      .map((item) => cells.map((cellOf) => cellOf(item)));
+    const text = Papa.unparse(rows, { quotes, escapeFormulae: NEEDS_GUARD });
+    yield { text: `${text}\r\n`, done: (start + rows.length) / items.length };
+  }
 }
 
 export const withoutFormulaGuard = (cell: string) =>

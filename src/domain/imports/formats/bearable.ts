@@ -7,7 +7,7 @@ import { checkComplete, column, hasHeadings, placeOf, textColumn } from '../file
 import type { TableFormat } from '../source';
 
 export const bearable: TableFormat = {
-  format: 'bearable',
+  format: 'Bearable',
 
   recognises: (headings) => hasHeadings(headings, 'category', 'rating/amount'),
 

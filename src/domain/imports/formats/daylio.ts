@@ -1,10 +1,9 @@
 import { descending } from '../../order';
 import { Refusal } from '../../refusal';
-import { isReadable, readDate } from '../cells/dates';
+import { isCertain, isReadable, readDate, type WrittenDate } from '../cells/dates';
 import { keyword, noteFrom } from '../cells/words';
 import { FIVE_STEPS, moodsIn, scoreOn } from '../cells/scores';
 import { readTime } from '../cells/times';
-import type { Row } from '../file/rows';
 import { checkComplete, column, hasHeadings, placeOf, textColumn } from '../file/table';
 import type { MoodName } from '../reading';
 import type { TableFormat } from '../source';
@@ -38,6 +37,20 @@ const withoutHtml = (note: string) =>
     note.replace(FORMATTING, '').replace(BLOCK_EDGES, '\n').replace(LINE_BREAK, '\n'),
   );
 
+/** `shown` is the day and month as Daylio displays them. The oldest exports have no `full` date. */
+function dateOf(full: string, shown: string, year: string): WrittenDate {
+  const date = readDate(full);
+  if (isCertain(date)) return date;
+  const joined = readDate(`${shown} ${date.dayFirst?.slice(0, 4) ?? year}`);
+  if (full !== '' || year === '') {
+    const settlesIt =
+      isCertain(joined) && [date.dayFirst, date.monthFirst].includes(joined.dayFirst);
+    return settlesIt ? joined : date;
+  }
+  // A spreadsheet completes "18 May" with the year in which it was opened.
+  return isReadable(joined) ? joined : readDate(shown.replace(/^\d{4}|\d{4}$|\d\d$/, year));
+}
+
 /** Most used first, each with its step in the default set that fits the file best. */
 function namesOf(moods: ReadonlyMap<string, number>): MoodName[] {
   const names = new Map<string, { name: string; uses: number }>();
@@ -54,7 +67,7 @@ function namesOf(moods: ReadonlyMap<string, number>): MoodName[] {
 }
 
 export const daylio: TableFormat = {
-  format: 'daylio',
+  format: 'Daylio',
 
   recognises: (headings) =>
     hasHeadings(headings, 'full_date', 'mood') ||
@@ -70,19 +83,11 @@ export const daylio: TableFormat = {
     const title = column(table, 'note_title');
     const note = textColumn(table, 'note');
 
-    function dateOf(row: Row) {
-      if (fullDate(row) || !year(row)) return readDate(fullDate(row));
-      const joined = readDate(`${dayAndMonth(row)} ${year(row)}`);
-      if (isReadable(joined)) return joined;
-      // A spreadsheet completes "18 May" with the year in which it was opened.
-      return readDate(dayAndMonth(row).replace(/^\d{4}|\d{4}$|\d\d$/, year(row)));
-    }
-
     return (row) => {
       const seconds = readTime(time(row));
       return {
         row: row.number,
-        date: dateOf(row),
+        date: dateOf(fullDate(row), dayAndMonth(row), year(row).slice(0, 4)),
         // The file is newest first, so within one minute the lower row is the earlier.
         order: seconds === undefined ? undefined : seconds + 1 / row.number,
         moods: moodsIn(mood(row)),

@@ -30,7 +30,7 @@ function readList(cell: string): unknown {
 
 /** The app's own check-in CSV, which comes back exactly as it left. */
 export const diary: TableFormat = {
-  format: 'diary',
+  format: 'Mental Care Diary',
 
   recognises: (headings) => hasHeadings(headings, ...HEADINGS),
 

@@ -120,7 +120,7 @@ function wholeRows({ rows }: Table, layout: Layout): Map<Row, Row> {
 }
 
 export const medTimer: TableFormat = {
-  format: 'medtimer',
+  format: 'MedTimer',
 
   recognises: (headings) => layoutOf(headings).fits || isMedicineList(headings),
 

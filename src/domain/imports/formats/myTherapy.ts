@@ -12,7 +12,7 @@ const OUTCOMES = new Map<string, Answer['outcome']>([
 ]);
 
 export const myTherapy: TableFormat = {
-  format: 'mytherapy',
+  format: 'MyTherapy',
 
   recognises: (headings) =>
     hasHeadings(headings, 'actual_date', 'scheduled_date', 'type', 'name', 'status'),

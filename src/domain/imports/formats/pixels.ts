@@ -12,7 +12,7 @@ const daySchema = z.object({
 });
 
 export const pixels: JsonFormat = {
-  format: 'pixels',
+  format: 'Pixels',
 
   itemsIn: (json) =>
     Array.isArray(json) && json.slice(0, 100).some((day) => daySchema.safeParse(day).success)

@@ -34,7 +34,7 @@ function couldFallOn(day: string | undefined, at: number) {
 }
 
 export const pixy: JsonFormat = {
-  format: 'pixy',
+  format: 'Pixy',
 
   itemsIn(json) {
     const file = fileSchema.safeParse(json).data;

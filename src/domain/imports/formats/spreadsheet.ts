@@ -59,7 +59,7 @@ function checkComplete(table: Table, hasDate: (row: Row) => boolean) {
 }
 
 export const spreadsheet: TableFormat = {
-  format: 'spreadsheet',
+  format: 'Spreadsheet',
 
   recognises: (headings) => [DATE, MOOD].every((names) => placesOf(headings, names).length > 0),
 
