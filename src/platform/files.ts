@@ -88,10 +88,20 @@ function outgoingFile(name: string, type: string): OutgoingFile {
   };
 }
 
+/** Of any type: apps label their exports in too many ways, and content decides. */
+async function pickDocument() {
+  try {
+    return (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+  } catch (error) {
+    // A second tap, while the first one's picker is opening.
+    if (hasCode(error, 'ERR_PICKING_IN_PROGRESS')) return undefined;
+    throw error;
+  }
+}
+
 export const files: Files = {
   async pick() {
-    // Any type: apps label their exports in too many ways, and content decides.
-    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    const asset = await pickDocument();
     if (!asset) return null;
     const copy = new File(asset.uri);
     return {

@@ -2,9 +2,9 @@
  * Long work calls this often, with how much is done from 0 to 1. The caller can let the screen
  * draw before it resolves, or reject to cancel the work.
  */
-export type Pace = (done: number) => Promise<void>;
+export type Pace = (done: number) => void | Promise<void>;
 
-export const unpaced: Pace = () => Promise.resolve();
+export const unpaced: Pace = () => undefined;
 
 /** The pace of one stage, which takes the whole from `start` to `end`. */
 export const stage =
