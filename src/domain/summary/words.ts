@@ -1,7 +1,7 @@
 import type { CheckIn } from '../checkIns/schema';
 import { RATING_NAMES, RATINGS, SEVERITY_NAMES } from '../checkIns/terms';
 import { type Change, changeText } from '../medications/changes';
-import { counted } from '../text/words';
+import { counted, dotted } from '../text/words';
 import type { Day } from '../time/days';
 import type { Formats } from '../time/formats';
 import type { MoodFigures, Spread } from './mood';
@@ -41,3 +41,13 @@ export const symptomWords = (checkIn: CheckIn): string[] => [
   }),
   ...(checkIn.sideEffects ?? []),
 ];
+
+/** "Mean 4.7 · range 2–8 · 26 of 30 days logged". */
+export function moodText(figures: MoodFigures, formats: Formats): string {
+  const { mood } = figures;
+  return dotted(
+    mood && `Mean ${meanText(mood, formats)}`,
+    mood && mood.min < mood.max && `range ${spanText(mood, formats)}`,
+    loggedText(figures),
+  );
+}

@@ -1,10 +1,11 @@
 import { inBatches } from '@/domain/summary/groupBy';
+import type { Painter } from '../graph/painter';
 import { html } from '../html';
 import type { Context, Density } from './context';
 import { figures } from './figures';
 import { footer, header, notices } from './heading';
 import { medicationTable } from './medicationTable';
-import { type Painter, printedGraph } from './printedGraph';
+import { printedGraph } from './printedGraph';
 import { symptomTables } from './symptomTables';
 import { toRaise } from './toRaise';
 

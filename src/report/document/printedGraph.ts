@@ -5,14 +5,13 @@ import type { Visit } from '@/domain/visits/schema';
 import { hasPassed } from '@/domain/visits/visits';
 import { describeTimeline } from '../graph/description';
 import type { Timeline } from '../graph/frame';
-import { type Graph, layOutGraph } from '../graph/layout';
+import { layOutGraph } from '../graph/layout';
 import type { GraphLook } from '../graph/look';
+import type { Painter } from '../graph/painter';
 import { Html, html } from '../html';
 import { PAGE_FONT } from '../page';
 import { lineCount, textWidth } from '../textSize';
 import { type Context, dateText, type Density, TITLE_HEIGHT, titleLine } from './context';
-
-export type Painter = (graph: Graph) => string;
 
 const INK: GraphLook['colors'] = {
   text: '#111',

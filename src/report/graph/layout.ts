@@ -59,6 +59,7 @@ export function layOutGraph(all: Timeline, width: number, look: GraphLook, forma
     marks: [plot, flags, rows, lanes].flatMap(({ marks }) => marks),
     /** Explains the symbols that were used. */
     key: [...new Set([plot, flags, lanes].flatMap(({ key }) => key))],
+    hasRows: bands.length > 0,
     sideEffectLetters: letters,
   };
 }

@@ -1,3 +1,103 @@
-export function ExportScreen() {
-  return null;
+import FileText from 'lucide-react-native/icons/file-text';
+import type { Snapshot } from '@/diary/storage/snapshot';
+import { startDayOf } from '@/domain/medications/versions';
+import { EXPORT_CONTENTS } from '@/domain/summary/contents';
+import { EARLIEST_EXPORT_DAY, rangeProblems } from '@/domain/summary/scope';
+import { addDays, type Day, type DayRange, lastDays, monthOf } from '@/domain/time/days';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
+import { Columns } from '@/ui/Columns';
+import { DateField } from '@/ui/DateField';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { useFormats, useNow } from '../shared/device';
+import { useSnapshot } from '../shared/diary';
+import type { ScreenProps } from '../shared/navigation';
+import { ContentsChoices } from './ContentsChoices';
+
+const firstOfMonth = (day: Day) => `${monthOf(day)}-01`;
+
+/** The diary's first day, to the month: no older entry has to be opened to know it. */
+function firstDayOf({ records, shelves }: Snapshot, today: Day): Day {
+  const { checkIns, answers, questionnaires, prescriptions } = shelves;
+  return [
+    ...[checkIns, answers, questionnaires, prescriptions].flatMap((shelf) =>
+      [...shelf.keys()].map(firstOfMonth),
+    ),
+    ...records.visits.map(({ day }) => day),
+    ...records.medications.map(startDayOf),
+  ].reduce((first, day) => (day < first && day >= EARLIEST_EXPORT_DAY ? day : first), today);
+}
+
+export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
+  const formats = useFormats();
+  const today = useNow().day;
+  const firstDay = useSnapshot((snapshot) => firstDayOf(snapshot, today));
+  const { range = lastDays(30, today), contents = EXPORT_CONTENTS } = route.params ?? {};
+  const problems = rangeProblems(range);
+
+  const endOfLastMonth = addDays(firstOfMonth(today), -1);
+  const presets = Object.entries<DayRange>({
+    '30 days': lastDays(30, today),
+    '90 days': lastDays(90, today),
+    'Last month': { from: firstOfMonth(endOfLastMonth), to: endOfLastMonth },
+    All: { from: firstDay, to: today },
+  });
+  const chosen = presets.find(([, { from, to }]) => from === range.from && to === range.to);
+
+  const dateField = (end: keyof DayRange, label: string) => (
+    <DateField
+      label={label}
+      value={range[end]}
+      text={formats.date(range[end])}
+      min={EARLIEST_EXPORT_DAY}
+      error={problems[end]}
+      onChange={(day) => navigation.setParams({ range: { ...range, [end]: day } })}
+    />
+  );
+
+  return (
+    <Screen
+      title="Export"
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          label="Preview PDF"
+          icon={FileText}
+          size="large"
+          disabled={Object.keys(problems).length > 0}
+          onPress={() => navigation.navigate('ExportPreview', { range, contents })}
+        />
+      }
+    >
+      <Section title="Dates">
+        <Row role="radiogroup" aria-label="Date range">
+          {presets.map(([label, preset]) => (
+            <Chip
+              key={label}
+              radio
+              label={label}
+              selected={label === chosen?.[0]}
+              onPress={() => navigation.setParams({ range: preset })}
+            />
+          ))}
+        </Row>
+        <Columns minWidth={140}>
+          {dateField('from', 'From')}
+          {dateField('to', 'To')}
+        </Columns>
+      </Section>
+      <Section title="Include">
+        <Card divided>
+          <ContentsChoices
+            purpose="export"
+            value={contents}
+            onChange={(ticked) => navigation.setParams({ contents: ticked })}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
 }

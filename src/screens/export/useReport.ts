@@ -1,0 +1,66 @@
+import { useCallback } from 'react';
+import type { Contents } from '@/domain/summary/contents';
+import type { Scope } from '@/domain/summary/scope';
+import { isEmpty } from '@/domain/summary/summary';
+import type { Now } from '@/domain/time/wallClock';
+import type { Documents, PrintableDocument } from '@/ports/documents';
+import { photoFigure, reportOf } from '@/report/document/report';
+import { loadPainter } from '@/report/graph/painter';
+import { useFormats, usePorts } from '../shared/device';
+import { useDiary } from '../shared/diary';
+import { useAsync } from '../shared/useAsync';
+import { useSummary } from './useSummary';
+
+/** A phone holds the whole document in memory, several times over, while it prints. */
+const MOST_PHOTOS = 30;
+
+type Report =
+  | { document: PrintableDocument; documents: Documents }
+  | { refusal: { title: string; message: string } };
+
+const NOTHING: Report = {
+  refusal: {
+    title: 'Nothing to export',
+    message: 'The chosen sections hold nothing for these dates.',
+  },
+};
+const TOO_MANY_PHOTOS: Report = {
+  refusal: {
+    title: 'Too many photos',
+    message: `One PDF holds up to ${MOST_PHOTOS} photos. Choose fewer days, or leave the photos out.`,
+  },
+};
+
+/** The document for exactly these choices. Undefined while it is being made. */
+export function useReport(scope: Scope, contents: Contents, now: Now): Report | undefined {
+  const diary = useDiary();
+  const ports = usePorts();
+  const formats = useFormats();
+  const summary = useSummary(scope, contents, now);
+  const withPhotos = contents.photos;
+
+  return useAsync(
+    useCallback(
+      async (signal) => {
+        const [paint, documents] = await Promise.all([loadPainter(), ports.documents()]);
+        if (!summary) return undefined;
+        const scans = withPhotos
+          ? (await diary.history('prescriptions', summary.range)).entries
+          : [];
+        if (scans.length > MOST_PHOTOS) return TOO_MANY_PHOTOS;
+        if (isEmpty(summary) && scans.length === 0) return NOTHING;
+
+        const photos = [];
+        for (const prescription of scans) {
+          photos.push(
+            photoFigure({ prescription, jpeg: await diary.photo(prescription.id) }, formats),
+          );
+          await ports.yieldToScreen();
+          if (signal.aborted) return undefined;
+        }
+        return { document: reportOf(summary, photos, formats, paint), documents };
+      },
+      [summary, withPhotos, diary, ports, formats],
+    ),
+  );
+}

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import type { Contents } from '@/domain/summary/contents';
+import type { Scope } from '@/domain/summary/scope';
+import { rangesToRead, select } from '@/domain/summary/selection';
+import { summarise, type Summary } from '@/domain/summary/summary';
+import type { Now } from '@/domain/time/wallClock';
+import { useHistory, useRecords } from '../shared/diary';
+
+/** Undefined while older months are being opened. */
+export function useSummary(scope: Scope, contents: Contents, now: Now): Summary | undefined {
+  const medications = useRecords('medications');
+  const visits = useRecords('visits');
+  const questions = useRecords('questions');
+  const ranges = rangesToRead(scope, medications, now);
+  const checkIns = useHistory('checkIns', ranges.checkIns);
+  const answers = useHistory('answers', ranges.answers);
+  const questionnaires = useHistory('questionnaires', ranges.questionnaires);
+
+  return useMemo(() => {
+    if (!checkIns || !answers || !questionnaires) return undefined;
+    const sources = { medications, visits, questions, checkIns, answers, questionnaires };
+    return summarise(select(sources, scope, contents, now), now);
+  }, [medications, visits, questions, checkIns, answers, questionnaires, scope, contents, now]);
+}
