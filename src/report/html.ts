@@ -17,9 +17,25 @@ function sourceOf(content: Content): string {
 export const html = (parts: TemplateStringsArray, ...values: Content[]) =>
   new Html(parts.reduce((source, part, index) => source + sourceOf(values[index - 1]) + part));
 
+const RIGHT_TO_LEFT = '\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFC';
+const NEUTRAL = `[^\\p{L}${RIGHT_TO_LEFT}]`;
+const STARTS_RIGHT_TO_LEFT = new RegExp(`^${NEUTRAL}*[${RIGHT_TO_LEFT}]`, 'u');
+const RIGHT_TO_LEFT_RUN = new RegExp(`([${RIGHT_TO_LEFT}](?:${NEUTRAL}*[${RIGHT_TO_LEFT}])*)`, 'u');
+
+/** Left alone, one Arabic word would turn a "50→75 mg" that follows it into "75→50". */
+function withRunsApart(line: string): Content {
+  if (STARTS_RIGHT_TO_LEFT.test(line)) return line;
+  return line
+    .split(RIGHT_TO_LEFT_RUN)
+    .map((part, index) => (index % 2 === 1 ? html`<bdi>${part}</bdi>` : part));
+}
+
+/** A person's own words within a line. Their direction never reorders what stands around them. */
+export const typed = (text: string) => html`<bdi>${withRunsApart(text)}</bdi>`;
+
 /** A person's own words, line by line, each in the direction of its script. */
 export const paragraphs = (text: string) =>
   text
     .trim()
     .split('\n')
-    .map((line) => html`<p class="typed" dir="auto">${line}</p>`);
+    .map((line) => html`<p class="typed" dir="auto">${withRunsApart(line)}</p>`);

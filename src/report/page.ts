@@ -21,7 +21,7 @@ function baseStyles(paper: Paper): string {
 @supports not (-webkit-touch-callout: none) { @page { margin: ${margins}; } }
 * { margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 12px/17px ${PAGE_FONT}; color: #111; overflow-wrap: anywhere; }
+body { font: 12px/17px ${PAGE_FONT}; color: #111; overflow-wrap: anywhere; text-rendering: geometricPrecision; }
 h1 { font-size: 25px; line-height: 32px; letter-spacing: -0.6px; }
 h2 { font-size: 17px; line-height: 24px; margin: 22px 0 6px; }
 h3 { font-size: 13px; line-height: 18px; }

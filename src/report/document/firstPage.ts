@@ -15,12 +15,12 @@ const ROOMY: Density = {
   cellPadding: 3.5,
   gap: 14,
   barHeight: 17,
-  leastScoreHeight: 16,
-  graphsRatings: true,
+  leastScoreHeight: 15,
+  graphsRatings: false,
   mostLanes: Infinity,
-  mostLinesToRaise: 14,
-  mostChanges: 3,
-  mostSideEffects: 8,
+  mostLinesToRaise: 8,
+  mostChanges: 2,
+  mostSideEffects: 5,
 };
 
 const COMPACT: Density = {
@@ -30,31 +30,35 @@ const COMPACT: Density = {
   cellPadding: 1,
   gap: 9,
   barHeight: 13,
-  leastScoreHeight: 10,
-  graphsRatings: false,
-  mostLinesToRaise: 8,
-  mostChanges: 2,
-  mostSideEffects: 5,
+  leastScoreHeight: 9,
 };
 
+/** Tried in turn until the summary fits one page. */
+const DENSITIES = [ROOMY, { ...ROOMY, leastScoreHeight: 13, cellPadding: 2, gap: 11 }, COMPACT];
+
+/** Every medication keeps its row. If even this is too long, the page breaks between two rows. */
 const TIGHTEST: Density = {
   ...COMPACT,
-  leastScoreHeight: 9,
   mostLanes: 0,
   mostLinesToRaise: 4,
   mostChanges: 1,
   mostSideEffects: 3,
 };
 
-/** Tried in turn until the summary fits one page. Each gives up something that a later page holds. */
-const DENSITIES: Density[] = [
-  ROOMY,
-  { ...ROOMY, graphsRatings: false, leastScoreHeight: 15 },
-  { ...ROOMY, graphsRatings: false, leastScoreHeight: 13, cellPadding: 2, gap: 11 },
-  COMPACT,
-  { ...TIGHTEST, mostLanes: Infinity, mostLinesToRaise: 6, mostSideEffects: 4 },
-  { ...TIGHTEST, mostLanes: 6, mostLinesToRaise: 6, mostSideEffects: 4 },
-  { ...TIGHTEST, mostLanes: 3, mostLinesToRaise: 5 },
+/** What to spend spare room on, the most useful first. What is not shown here follows page 1. */
+const ADDITIONS: Partial<Density>[] = [
+  { mostLanes: 2 },
+  { mostLinesToRaise: 6 },
+  { mostSideEffects: 5 },
+  { mostLanes: 4 },
+  { mostChanges: 2 },
+  { mostLanes: 6 },
+  { mostLanes: Infinity },
+  { mostLinesToRaise: 12 },
+  { mostSideEffects: 8 },
+  { mostLinesToRaise: 18 },
+  { mostChanges: 4 },
+  { graphsRatings: true },
 ];
 
 const TALLEST_SCORE = 20;
@@ -63,8 +67,11 @@ const SAFETY_MARGIN = 10;
 /** As many as fit on a page of their own under the mood line. */
 const LANES_PER_GRAPH = 14;
 
-function plan(context: Context, density: Density) {
-  const graph = printedGraph(context, density, density.leastScoreHeight);
+function plan(
+  context: Context,
+  density: Density,
+  graph = printedGraph(context, density, density.leastScoreHeight),
+) {
   const above = [header, toRaise, figures].map((block) => block(context, density));
   const below = [
     medicationTable(context, density),
@@ -76,17 +83,28 @@ function plan(context: Context, density: Density) {
     (sum, block) => (block?.height ? sum + block.height + density.gap : sum),
     SAFETY_MARGIN - density.gap,
   );
-  return { density, above, below, spare: context.height - used };
+  return { density, graph, above, below, spare: context.height - used };
 }
 
-function bestPlan(context: Context) {
+function loosestPlan(context: Context) {
   for (const density of DENSITIES) {
     const candidate = plan(context, density);
     if (candidate.spare >= 0) return candidate;
   }
-  // If even this is too long, the table runs on to the next page between two rows.
   return plan(context, TIGHTEST);
 }
+
+const bestPlan = (context: Context) =>
+  ADDITIONS.reduce((best, addition) => {
+    const density = { ...best.density, ...addition };
+    const isMore = Object.entries(addition).some(
+      ([name, value]) => value > best.density[name as keyof Density],
+    );
+    if (!isMore) return best;
+    const keepsGraph = !('mostLanes' in addition || 'graphsRatings' in addition);
+    const candidate = plan(context, density, keepsGraph ? best.graph : undefined);
+    return candidate.spare >= 0 ? candidate : best;
+  }, loosestPlan(context));
 
 function fullGraphs(context: Context, paint: Painter) {
   return inBatches(context.summary.courses, LANES_PER_GRAPH).map((courses) => {

@@ -3,7 +3,7 @@ import { groupBy } from '@/domain/summary/groupBy';
 import { counted, dotted, listed } from '@/domain/text/words';
 import { dayCount } from '@/domain/time/days';
 import { VISIT_TYPE_NAMES } from '@/domain/visits/terms';
-import { html } from '../html';
+import { html, typed } from '../html';
 import { lineCount, textWidth } from '../textSize';
 import { type Block, type Context, dateText, type Density, NO_BLOCK } from './context';
 
@@ -35,7 +35,7 @@ export function header(context: Context, { fontSize, lineHeight }: Density): Blo
         <p class="dates">${first}${formats.date(range.to)}</p>
       </div>
       <div class="spread">
-        <p>${label && html`<bdi>${label}</bdi> · `}${when}</p>
+        <p>${label && html`${typed(label)} · `}<span class="whole">${when}</span></p>
         <p>${range.from <= summary.now.day && length}</p>
       </div>
     </header>`,

@@ -4,7 +4,7 @@ import { doseText } from '@/domain/medications/words';
 import type { Course } from '@/domain/summary/courses';
 import { datedChange, NO_FIGURE, percentText } from '@/domain/summary/words';
 import { listed } from '@/domain/text/words';
-import { type Content, html } from '../html';
+import { type Content, html, typed } from '../html';
 import { lineCount } from '../textSize';
 import {
   type Block,
@@ -42,14 +42,13 @@ export const takenOnlyCells = (taken: number) => [taken, NO_FIGURE, NO_FIGURE, N
 
 const CHANGE_WIDTH = 196;
 
-/** The dose, with its times where they add no line. */
+/** The dose, with its times if the row then still has one line. */
 function doseWords({ formats }: Context, { name, latest }: Course, size: number, width: number) {
   const { schedule } = latest;
   const dose = doseText(latest, formats);
   if (schedule.type !== 'fixed') return dose;
   const timed = `${dose} at ${listed(schedule.slots.map(({ time }) => formats.time(time)))}`;
-  const lines = (words: string) => lineCount(`${name} ${words}`, size, width);
-  return lines(timed) > lines(dose) ? dose : timed;
+  return lineCount(`${name} ${timed}`, size, width) > 1 ? dose : timed;
 }
 
 function changeLines(context: Context, course: Course, most: number) {
@@ -89,7 +88,7 @@ function courseRow(context: Context, course: Course, { fontSize, mostChanges }: 
       changes.reduce((sum, { text }) => sum + lineCount(text, fontSize, CHANGE_WIDTH - 10), 0),
     ),
     cells: [
-      html`<b><bdi>${course.name}</bdi></b> ${dose}`,
+      html`<b>${typed(course.name)}</b> <span class="whole">${dose}</span>`,
       changes.map(({ text, bold }) => html`<p>${bold ? html`<b>${text}</b>` : text}</p>`),
       ...(course.isAsNeeded
         ? takenOnlyCells(course.unscheduled.length)

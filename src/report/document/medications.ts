@@ -6,7 +6,7 @@ import { groupBy } from '@/domain/summary/groupBy';
 import { datedChange, NO_FIGURE } from '@/domain/summary/words';
 import { counted, dotted } from '@/domain/text/words';
 import { type DayRange, daysBetween } from '@/domain/time/days';
-import { type Content, html } from '../html';
+import { type Content, html, typed } from '../html';
 import { type Context, dateText, rangeText, table } from './context';
 import { ADHERENCE_NOTE, COUNT_COLUMNS, countCells, takenOnlyCells } from './medicationTable';
 
@@ -46,7 +46,15 @@ function runsOfDays(context: Context, doses: readonly Dose[]): string[] {
 }
 
 const withReason = (text: string, reason: string | undefined) =>
-  reason ? html`${text} (<bdi>${reason}</bdi>)` : text;
+  reason ? html`${text} (${typed(reason)})` : text;
+
+/** "3 Mar", "7 Mar, 2 doses (felt sick)". */
+const dosesByDay = (context: Context, doses: readonly Dose[]) =>
+  [...groupBy(doses, ({ day, answer }) => `${day} ${answer?.reason}`).values()].map((group) => {
+    const [{ day, answer }] = group;
+    const count = group.length > 1 ? `, ${group.length} doses` : '';
+    return withReason(`${dateText(context, day)}${count}`, answer?.reason);
+  });
 
 const listLine = (title: string, items: readonly Content[]) =>
   items.length > 0 &&
@@ -57,12 +65,9 @@ function courseEntry(context: Context, course: Course) {
   const { name, latest, changes, doses, unscheduled, isAsNeeded } = course;
   const withStatus = (status: Dose['status']) => doses.filter((dose) => dose.status === status);
   const later = doses.filter(({ answer }) => answer?.recordedLater).length;
-  const takenOn = [...groupBy(unscheduled, ({ day }) => day)].map(
-    ([day, { length }]) => `${dateText(context, day)}${length > 1 ? ` (${length} doses)` : ''}`,
-  );
   const state = latest.state !== 'active' && latest.state;
   return html`<article>
-    <h3><bdi>${name}</bdi></h3>
+    <h3>${typed(name)}</h3>
     <p class="quiet">
       ${dotted(latest.strength, scheduleText(latest, formats), latest.schedule.type !== 'historyOnly' && state)}
     </p>
@@ -74,14 +79,9 @@ function courseEntry(context: Context, course: Course) {
           withReason(datedChange(change, formats, plainYear), change.version.reason),
         ),
       ),
-      listLine(
-        'Skipped',
-        withStatus('skipped').map(({ day, answer }) =>
-          withReason(dateText(context, day), answer?.reason),
-        ),
-      ),
+      listLine('Skipped', dosesByDay(context, withStatus('skipped'))),
       listLine('Days with a dose not recorded', runsOfDays(context, withStatus('missed'))),
-      listLine(isAsNeeded ? 'Taken' : 'Extra doses', takenOn),
+      listLine(isAsNeeded ? 'Taken' : 'Extra doses', dosesByDay(context, unscheduled)),
       listLine('Recorded later', later > 0 ? [counted(later, 'dose')] : []),
     ]}
   </article>`;
@@ -100,7 +100,7 @@ export function medicationsSection(context: Context) {
 export function triedSection({ summary: { tried }, formats }: Context) {
   const rows = tried.flatMap(({ name, spells, highest }) =>
     spells.map(({ from, to, reason }, index) => [
-      index === 0 && html`<b><bdi>${name}</bdi></b>`,
+      index === 0 && html`<b>${typed(name)}</b>`,
       to ? formats.range({ from, to }) : `Since ${formats.date(from)}`,
       index === 0 &&
         (highest
@@ -108,7 +108,7 @@ export function triedSection({ summary: { tried }, formats }: Context) {
           .filter(Boolean)
           .join('; ') ||
           NO_FIGURE),
-      to ? html`<bdi>${reason ?? 'None given'}</bdi>` : 'Not stopped',
+      to ? typed(reason ?? 'None given') : 'Not stopped',
     ]),
   );
   const columns = [

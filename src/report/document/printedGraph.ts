@@ -82,10 +82,7 @@ export function printedGraph(context: Context, density: Density, scoreHeight: nu
     'M',
   );
   const isPartial = courses.length < summary.courses.length;
-  const key = [
-    ...(isPartial ? [`${courses.length} of ${summary.courses.length} medications drawn`] : []),
-    ...graph.key,
-  ].join(' · ');
+  const key = [...(isPartial ? ['All medications: next graph'] : []), ...graph.key].join(' · ');
 
   return {
     letters: graph.sideEffectLetters,

@@ -3,6 +3,7 @@ import type { Density } from './context';
 /** The blocks of page 1 work out their heights from these sizes, so change the two together. */
 export const reportStyles = ({ fontSize, lineHeight, cellPadding, gap }: Density) => `
 b, th, h4 { font-weight: 600; }
+.whole { display: inline-block; }
 .quiet, .note, th { color: #444; }
 .note, th, footer { font-size: 10.5px; line-height: 15px; }
 .title-line, .spread { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; }
@@ -44,6 +45,7 @@ footer { padding-top: 6px; border-top: 1.5px solid #111; color: #444; break-insi
 footer b { color: #111; }
 
 .sheet > h2:first-child { margin-top: 0; }
+.sheet > p:has(q) { margin-top: 4px; }
 article { margin-top: 14px; }
 article h3 { margin-bottom: 2px; }
 article > table + p { margin-top: 5px; }

@@ -2,7 +2,7 @@ import { RATING_NAMES } from '@/domain/checkIns/terms';
 import type { SideEffectCount } from '@/domain/summary/symptoms';
 import { NO_FIGURE } from '@/domain/summary/words';
 import { counted } from '@/domain/text/words';
-import { html } from '../html';
+import { html, typed } from '../html';
 import { lineCount } from '../textSize';
 import {
   type Block,
@@ -28,7 +28,7 @@ function sideEffectTable(context: Context, shown: readonly SideEffectCount[], le
       [plainYear ? 'Noted' : 'Last', datesWidth(context), 'count'],
     ],
     shown.map(({ name, days, first, last }) => [
-      html`<b><bdi>${name}</bdi></b> ${letters && `(${letters.get(name)})`}`,
+      html`<b>${typed(name)}</b> ${letters && `(${letters.get(name)})`}`,
       counted(days.size, 'day'),
       rangeText(context, { from: plainYear ? first : last, to: last }),
     ]),

@@ -1,5 +1,5 @@
 import type { CheckIn } from '@/domain/checkIns/schema';
-import { html } from '../html';
+import { html, typed } from '../html';
 import { fitText, lineCount } from '../textSize';
 import { type Block, type Context, dateText, type Density, NO_BLOCK } from './context';
 
@@ -10,19 +10,21 @@ const markedTitle = (count: number) =>
 
 const agendaList = (texts: readonly string[]) =>
   html`<ol>
-    ${texts.map((text) => html`<li><bdi>${text}</bdi></li>`)}
+    ${texts.map((text) => html`<li>${typed(text)}</li>`)}
   </ol>`;
 
 const sourceOf = (context: Context, { day, score }: CheckIn) =>
   `${dateText(context, day)} · mood ${score}`.replaceAll(' ', '\u00A0');
 
 const quoted = (note: string, source: string) =>
-  html`<p>${note && html`<q><bdi>${note}</bdi></q>`} <span class="note">${source}</span></p>`;
+  html`<p>${note && html`<q>${typed(note)}</q>`} <span class="note">${source}</span></p>`;
+
+const sum = (counts: readonly number[]) => counts.reduce((total, count) => total + count, 0);
 
 /** As many texts as fit in `most` lines. Only a first one that is too long by itself is shortened. */
 function take(texts: readonly string[], size: number, width: number, most: number, suffix = '') {
   const counts = texts.map((text) => lineCount(text + suffix, size, width));
-  const needed = counts.reduce((sum, count) => sum + count, 0);
+  const needed = sum(counts);
   if (needed <= most) return { shown: texts, lines: needed, more: null };
 
   let lines = 1;
@@ -33,7 +35,7 @@ function take(texts: readonly string[], size: number, width: number, most: numbe
   const more = html`<p class="note">
     ${rest > 0 ? `And ${rest} more` : 'In full'} after this summary
   </p>`;
-  return { shown, lines: most, more };
+  return { shown, lines: whole.length > 0 ? sum(counts.slice(0, whole.length)) + 1 : most, more };
 }
 
 /** The person's own questions and marked check-ins, which lead the page. */

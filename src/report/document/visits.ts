@@ -2,7 +2,7 @@ import { dotted, linesOf } from '@/domain/text/words';
 import type { Visit } from '@/domain/visits/schema';
 import { VISIT_TYPE_NAMES } from '@/domain/visits/terms';
 import { hasPassed, visitTitle } from '@/domain/visits/visits';
-import { html, paragraphs } from '../html';
+import { html, paragraphs, typed } from '../html';
 import type { Context } from './context';
 
 const part = (title: string, text: string) =>
@@ -21,7 +21,7 @@ function visitEntry({ formats, summary }: Context, visit: Visit) {
   );
   const score = visit.feelingScore === null ? '' : `${visit.feelingScore} of 10`;
   return html`<article>
-    <h3><bdi>${visitTitle(visit)}</bdi></h3>
+    <h3>${typed(visitTitle(visit))}</h3>
     <p class="quiet">${details}</p>
     ${[
       part('To raise', prepared.join('\n')),

@@ -26,7 +26,7 @@ export function lapses(frame: Frame, { doses }: Course, top: number): Band {
   if (axis.dayWidth < SYMBOL_WIDTH) {
     const ticks = filled(frame, lapsed).map((period) => {
       const share = new Set(period.entries.map(({ day }) => day)).size / period.days;
-      return tick(period, top + 1, 0.7 + 4.3 * share);
+      return tick(period, top, 0.7 + 4.3 * share);
     });
     return {
       height: 6,
@@ -38,7 +38,8 @@ export function lapses(frame: Frame, { doses }: Course, top: number): Band {
   const days = filled(frame, lapsed);
   const skipped = days.filter(({ entries }) => entries.some(({ status }) => status === 'skipped'));
   const missed = days.filter((day) => !skipped.includes(day));
-  const y = top + 4.5;
+  // They touch their own bar, so that none seems to belong to the bar below.
+  const y = top + 2.8;
   return {
     height: 7,
     marks: painted(

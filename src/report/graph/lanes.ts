@@ -79,12 +79,16 @@ function scheduledParts(frame: Frame, course: Course) {
     const isNamed = medium === 'screen' && index === all.length - 1;
     const wordings = medium === 'screen' ? [segment.dose] : segment.wordings;
     const texts = isNamed ? wordings.map((each) => `${course.name} ${each}`) : wordings;
-    return { ...segment, text: firstToFit(texts, size, segment.right - segment.left) };
+    const inside = firstToFit(texts, size, segment.right - segment.left);
+    const mayLead = inside === undefined && index === 0;
+    const before = mayLead ? firstToFit(texts, size, segment.left - frame.axis.left) : undefined;
+    return { ...segment, inside, before };
   });
 
   const bars = (top: number): Band => {
     const y = top + barHeight / 2;
-    const marks = segments.flatMap(({ left, right, limit, text, endings, isNewest }) => {
+    const quiet = { fill: colors.muted, size };
+    const marks = segments.flatMap(({ left, right, limit, inside, before, endings, isNewest }) => {
       const fill = isNewest ? colors.accent : colors.accentSoft;
       const outline =
         medium === 'paper'
@@ -98,15 +102,16 @@ function scheduledParts(frame: Frame, course: Course) {
       const ink = isNewest ? colors.onAccent : colors.accent;
       return [
         ...outline,
-        ...(text ? [label(text, left + PADDING, y, { fill: ink, size, bold: isNewest })] : []),
-        ...(ending ? [label(ending, right + PADDING, y, { fill: colors.muted, size })] : []),
+        ...(before ? [label(before, left - PADDING, y, { ...quiet, align: 'right' })] : []),
+        ...(inside ? [label(inside, left + PADDING, y, { fill: ink, size, bold: isNewest })] : []),
+        ...(ending ? [label(ending, right + PADDING, y, quiet)] : []),
       ];
     });
     return { height: barHeight, marks: [...marginName(frame, course, y), ...marks] };
   };
 
   const last = segments.at(-1);
-  if (last?.text !== undefined) return [bars];
+  if ((last?.inside ?? last?.before) !== undefined) return [bars];
   const wordings = last
     ? [series(segments.map(({ dose }) => dose)), last.dose]
     : [course.latest.state];

@@ -71,7 +71,7 @@ function figuresOf({ axis, look }: Frame, { textOf }: Row, points: readonly Mood
     return { x, text: checkIn ? textOf(checkIn) : gap };
   });
   const widest = Math.max(...figures.map(({ text }) => textWidth(text, FIGURE_SIZE)));
-  const size = FIGURE_SIZE * Math.min(1.1, (axis.dayWidth - 1.5) / widest);
+  const size = FIGURE_SIZE * Math.min(1, (axis.dayWidth - 2.5) / widest);
   return size >= 7.5 ? { figures, size } : null;
 }
 
