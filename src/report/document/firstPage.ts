@@ -51,9 +51,11 @@ const ADDITIONS: Partial<Density>[] = [
   { mostLinesToRaise: 6 },
   { mostSideEffects: 5 },
   { mostLanes: 4 },
+  { leastScoreHeight: 12 },
   { mostChanges: 2 },
   { mostLanes: 6 },
   { mostLanes: Infinity },
+  { leastScoreHeight: 15 },
   { mostLinesToRaise: 12 },
   { mostSideEffects: 8 },
   { mostLinesToRaise: 18 },
@@ -101,7 +103,7 @@ const bestPlan = (context: Context) =>
       ([name, value]) => value > best.density[name as keyof Density],
     );
     if (!isMore) return best;
-    const keepsGraph = !('mostLanes' in addition || 'graphsRatings' in addition);
+    const keepsGraph = !(addition.mostLanes ?? addition.leastScoreHeight ?? addition.graphsRatings);
     const candidate = plan(context, density, keepsGraph ? best.graph : undefined);
     return candidate.spare >= 0 ? candidate : best;
   }, loosestPlan(context));
