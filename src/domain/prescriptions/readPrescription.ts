@@ -40,25 +40,21 @@ export interface Reading {
 interface Entry extends Mention {
   passages: Passage[];
   instructions: string;
-  /** The page from this mention to the next one. */
+  /** The page from this mention to the next one, or all of it if there is no other. */
   section: string;
 }
 
 const PRICE = /\s[£€$₹]?\d{1,5}\.\d\d$/;
 
 /** "50 mg" makes a medicine on its own. Grams, or anything on a receipt, need more to go on. */
-function isMedicine(
-  { name, strength, instructions, tail }: Entry,
-  lead: string,
-  otherPage: boolean,
-) {
+function isMedicine({ strength, instructions, tail }: Entry, lead: string, otherPage: boolean) {
   const { amount, timesPerDay, asNeeded } = readDirections(instructions);
   const timed = timesPerDay !== null || asNeeded;
   const hasForm = mentionsAny(`${lead} ${tail.text}`, FORMS);
   if (otherPage || PRICE.test(tail.text)) {
     return timed && (amount !== null || hasForm || soundsLikeDirections(tail.text));
   }
-  if (strength?.kind === 'volume') return timed && (hasForm || strength.start === name.end + 1);
+  if (strength?.kind === 'volume') return timed;
   return timed || hasForm || strength?.kind !== 'weak';
 }
 
@@ -131,7 +127,9 @@ export function readPrescription(page: RecognisedText): Reading {
       ...mention,
       passages,
       instructions: passages.map((passage) => passage.text.replace(/\s+/g, ' ')).join(' '),
-      section: text.slice(offsetOf(mention), next && rowStarts[next.name.row]) || mention.tail.text,
+      section:
+        text.slice(mentions.length > 1 ? offsetOf(mention) : 0, next && rowStarts[next.name.row]) ||
+        mention.tail.text,
     };
     return isMedicine(entry, lead, otherPage) ? toCandidate(entry, lead, rows) : [];
   });

@@ -51,3 +51,10 @@ export function joinLines(pieces: RecognisedLine[], separator: string): Recognis
     unsure,
   };
 }
+
+export function holdsMiddleOf(outer: Frame | undefined, inner: Frame | undefined): boolean {
+  if (!outer || !inner) return false;
+  const x = inner.left + inner.width / 2 - outer.left;
+  const y = inner.top + inner.height / 2 - outer.top;
+  return x > 0 && x < outer.width && y > 0 && y < outer.height;
+}

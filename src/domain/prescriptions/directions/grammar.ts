@@ -23,9 +23,8 @@ const nothing = () => term('word');
 
 const FRACTIONS = [
   // British notes write five days as 5/7, two weeks as 2/52 and a month as 1/12.
-  rule('number / number', ({ numbers: [top, bottom], precedes }) => {
+  rule('number / number', ({ numbers: [top, bottom] }) => {
     const period = { 7: 'day', 52: 'week', 12: 'month' }[bottom ?? 0];
-    if (precedes('/')) return nothing();
     if (period) return [number(top), term(period)];
     return number(top && bottom && top < bottom && [2, 4].includes(bottom) ? top / bottom : null);
   }),
@@ -122,9 +121,10 @@ const ASIDES = [
   rule(`with|in word? number mg|ml|measure ${UNIT}?`, nothing),
   rule('for|x number dose', nothing),
   // "Blood test required" is not "when required".
+  rule('errand need', nothing),
   rule('if word? word? need', () => term('needed')),
   rule('need', ({ follows, precedes }) =>
-    term(follows('start') || (!follows('word') && precedes('end|for')) ? 'needed' : 'word'),
+    term(follows('start') || precedes(follows('word') ? 'for' : 'end|for') ? 'needed' : 'word'),
   ),
   rule('if directed', () => term('directed')),
 ];

@@ -16,6 +16,7 @@ export const term = (kind: string, value: number | null = null, unit?: string): 
 
 const TOKEN = /\b0ne\b|\btw0\b|\d+(?:[.,]\d+)*|(?<![\p{L}\d.])\.\d+|\p{L}+|\S/gu;
 const DOTTED_SHORT_FORM = /\b[a-z](?:\.[a-z\d]){1,3}\b\.?/g;
+const DATE = /\b\d\d?([/.])\d\d?\1\d{2,4}\b|\b\w{1,3}-\w{1,3}-\d{4}\b|\b\d{4}-\d\d-\d\d\b/g;
 const FRACTIONS: Record<string, string> = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4' };
 
 /** "1,000" is a thousand and "0,5" a half. "1.000" could be either kind of mark, so it has no value. */
@@ -31,6 +32,7 @@ const isNumber = (token: string) => /^\.?\d/.test(token);
 export function toTerms(text: string): Term[] {
   const plain = text
     .toLowerCase()
+    .replace(DATE, 'date')
     .replace(/[½¼¾]/g, (fraction) => FRACTIONS[fraction] ?? fraction)
     .replace(DOTTED_SHORT_FORM, (form) => form.replaceAll('.', ''));
   const words = (plain.match(TOKEN) ?? []).flatMap(respell);

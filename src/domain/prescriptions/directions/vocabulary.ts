@@ -96,6 +96,7 @@ const SPELLINGS: Record<string, string> = {
   needed: 'prn sos p_r_n',
   if: 'if as when whenever where unless',
   need: 'needed need needs required require reqd req necessary nec',
+  errand: 'appointment appt visit review labs test tests bloods monitoring authorization',
   directed: 'directed mdu asd ud advised instructed',
   then: 'then thereafter followed_by alternating_with afterwards after_that',
   taper: 'taper tapering tapered titrate titrating titration wean weaning gradually loading',

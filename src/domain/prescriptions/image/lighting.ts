@@ -3,6 +3,7 @@ import { paint, pixel, sample, WHITE, type Grey } from './grey';
 /** The paper is estimated on a copy this many pixels long, since light changes slowly. */
 const COARSE_SIDE = 270;
 const PAPER_RADIUS = 6;
+const SHARPENING = 0.7;
 /** Differences from the paper below this share are grain, and above the other they are full ink. */
 const GRAIN = 0.08;
 const FULL_INK = 0.7;
@@ -37,12 +38,22 @@ function spread(image: Grey, pick: (a: number, b: number) => number): Grey {
 
 const inked = (contrast: number) => WHITE * (1 - (contrast - GRAIN) / (FULL_INK - GRAIN));
 
+/** Gives thin strokes and points back the darkness that blur spread around them. */
+function sharpened(image: Grey, x: number, y: number): number {
+  const around =
+    pixel(image, x - 2, y) +
+    pixel(image, x + 2, y) +
+    pixel(image, x, y - 2) +
+    pixel(image, x, y + 2);
+  return pixel(image, x, y) * (1 + SHARPENING) - (around / 4) * SHARPENING;
+}
+
 /** Dark print on even white, whatever shadow lay across the paper. */
 export function evenLighting(image: Grey): Grey {
   const { small, enlarge } = coarse(image);
   const paper = spread(spread(small, Math.max), Math.min);
   return paint(image.width, image.height, (x, y) => {
     const light = enlarge(paper, x, y);
-    return inked((light - pixel(image, x, y)) / Math.max(light, DIMMEST_PAPER));
+    return inked((light - sharpened(image, x, y)) / Math.max(light, DIMMEST_PAPER));
   });
 }

@@ -1,7 +1,8 @@
 import { findStrengths } from '../label/strengths';
-import { joinLines, type Frame, type RecognisedLine, type RecognisedText } from '../recognised';
+import { holdsMiddleOf, joinLines, type RecognisedLine, type RecognisedText } from '../recognised';
 import { toRows } from '../rows';
 import { withoutRules } from './blots';
+import { readCloseUp, unreadParts } from './closeUps';
 import type { Engine, SeenWord } from './engine';
 import { negative, toGrey, type Grey, type Rgba } from './grey';
 import { level, measurePrint } from './levelling';
@@ -28,6 +29,14 @@ function toCells(line: SeenWord[]): SeenWord[][] {
   return cells;
 }
 
+async function findCells(page: Grey, engine: Engine) {
+  const lines = await engine.readPage(page);
+  for (const part of unreadParts(page, lines.flat(), LETTER_HEIGHT)) {
+    lines.push(await readCloseUp(page, engine, part, { from: part.height, to: 40, stretch: 1 }));
+  }
+  return lines.flatMap(toCells);
+}
+
 /** Awaited between steps, with progress from 0 to 1. It can let a screen draw, or throw to give up. */
 type Checkpoint = (done: number) => Promise<void> | void;
 
@@ -39,7 +48,7 @@ async function readDarkPrint(photo: Grey, engine: Engine, checkpoint: Checkpoint
   if (!print) return [];
   const { page, toPhoto } = level(even, print, LETTER_HEIGHT);
   await checkpoint(0.3);
-  const cells = (await engine.readPage(withoutRules(page, LETTER_HEIGHT))).flatMap(toCells);
+  const cells = await findCells(withoutRules(page, LETTER_HEIGHT), engine);
 
   const proofread = proofreader(page, engine);
   const lines: RecognisedLine[] = [];
@@ -57,11 +66,13 @@ async function readDarkPrint(photo: Grey, engine: Engine, checkpoint: Checkpoint
   return lines;
 }
 
-function holdsMiddleOf(outer: Frame | undefined, inner: Frame | undefined) {
-  if (!outer || !inner) return false;
-  const x = inner.left + inner.width / 2 - outer.left;
-  const y = inner.top + inner.height / 2 - outer.top;
-  return x > 0 && x < outer.width && y > 0 && y < outer.height;
+const hasStrength = ({ text }: RecognisedLine) =>
+  findStrengths(text).some(({ kind }) => kind === 'sure');
+
+/** Decides between two readings of one place: the sure letters, and more for a strength. */
+function legibility(line: RecognisedLine): number {
+  const unsure = (line.unsure ?? []).reduce((sum, { start, end }) => sum + end - start, 0);
+  return (line.text.length - unsure) * (hasStrength(line) ? 3 : 1);
 }
 
 /** Everything between a photo's pixels and its text, apart from the engine itself. */
@@ -74,13 +85,12 @@ export async function recognisePhoto(
   let lines = await readDarkPrint(grey, engine, (done) => checkpoint(done * 0.8));
 
   // Cartons often print the strength in white on a colour.
-  if (!lines.some(({ text }) => findStrengths(text).some(({ kind }) => kind === 'sure'))) {
+  if (!lines.some(hasStrength)) {
     const light = await readDarkPrint(negative(grey), engine, (done) => checkpoint(0.8 + done / 5));
-    const clear = light.filter(({ text, unsure }) => text.length > 3 && !unsure?.length);
-    const apart = lines.filter(
-      (line) => !clear.some(({ frame }) => holdsMiddleOf(frame, line.frame)),
+    const ranked = [...lines, ...light].sort((a, b) => legibility(b) - legibility(a));
+    lines = ranked.filter(
+      (line, at) => !ranked.slice(0, at).some(({ frame }) => holdsMiddleOf(frame, line.frame)),
     );
-    lines = [...apart, ...clear];
   }
 
   const blocks = lines.map((line) => ({ text: line.text, lines: [line] }));

@@ -65,6 +65,8 @@ function nameBeside(line: string, start: number, strength: Strength): Name | nul
   const name = nameAtEnd(line, { start, end: strength.start - link.length });
   const lead = line.slice(start, name?.start);
   if (!name || REASON.test(lead)) return null;
+  // A volume set apart is the glass of water on a sticker alongside.
+  if (strength.kind === 'volume' && /[\t(]/.test(line.slice(name.end, strength.start))) return null;
   const partner =
     / and $/i.test(lead) &&
     TWO_INGREDIENTS.test(line.slice(strength.start, strength.end)) &&
