@@ -1,28 +1,38 @@
 import type { CrisisLine } from '@/domain/help/crisisLines';
 import { writtenParts } from '@/domain/help/safetyPlan';
 import type { SafetyPlan } from '@/domain/help/schema';
+import { paperFor } from '@/domain/paper';
+import type { Day } from '@/domain/time/days';
+import type { Formats } from '@/domain/time/formats';
+import { html, paragraphs } from './html';
+import { pageOf } from './page';
 
-const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+function lineInWords({ name, country, phone, takesTexts, note = '' }: CrisisLine) {
+  return `${name}, ${country}: ${takesTexts ? 'call or text' : 'call'} ${phone}. ${note}`;
+}
 
-const STYLE = `
-  @page { margin: 16mm }
-  body { margin: 0; font: 12pt/1.45 system-ui, sans-serif; color: #000 }
-  h1 { margin: 0; font-size: 22pt }
-  h2 { margin: 14pt 0 4pt; padding-top: 8pt; border-top: 0.5pt solid #888; font-size: 13pt; break-after: avoid }
-  p { margin: 0 0 2pt; white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext; break-inside: avoid }
-`;
-
-export function safetyPlanHtml(plan: SafetyPlan, line: CrisisLine | undefined, date: string) {
-  const parts = writtenParts(plan).map(
-    ({ title, text }) => `<h2>${title}</h2><p>${escape(text)}</p>`,
-  );
-  const contacts = plan.contacts.map(
-    ({ name, phone }) => `<p><bdi>${escape(name)}</bdi> <b>${escape(phone)}</b></p>`,
-  );
-  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>My plan</title><style>${STYLE}</style>
-    <h1>My safety plan</h1><p>${date}</p>${parts.join('')}
-    ${contacts.length > 0 ? `<h2>My contacts</h2>${contacts.join('')}` : ''}
+export function safetyPlanDocument(
+  plan: SafetyPlan,
+  line: CrisisLine | undefined,
+  today: Day,
+  formats: Formats,
+) {
+  const paper = paperFor(formats.locale.region);
+  const sheet = html`
+    <h1>My safety plan</h1>
+    <p>${formats.date(today)}</p>
+    ${writtenParts(plan).map(({ title, text }) => [html`<h2>${title}</h2>`, paragraphs(text)])}
+    ${plan.contacts.length > 0 && html`<h2>My contacts</h2>`}
+    ${plan.contacts.map(({ name, phone }) => html`<p><bdi>${name}</bdi> <b>${phone}</b></p>`)}
     <h2>Help now</h2>
-    ${line ? `<p>${line.name}, ${line.country}: call${line.takesTexts ? ' or text' : ''} <b>${line.phone}</b>. ${line.note ?? ''}</p>` : ''}
-    <p>In danger right now: call local emergency services.</p></html>`;
+    ${line && paragraphs(lineInWords(line))}
+    <p>In danger right now: call local emergency services.</p>
+  `;
+  // Larger than the doctor's pages, since it is read in distress.
+  const styles = 'body { font-size: 15px; line-height: 22px; }';
+  return {
+    fileName: `My plan ${today}`,
+    paper,
+    html: pageOf({ title: 'My plan', paper, sheets: [sheet], styles }),
+  };
 }

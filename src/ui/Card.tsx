@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { Button } from './Button';
 import { Divider } from './Divider';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -28,13 +29,14 @@ export function Card({
   ...rest
 }: Props) {
   const styles = useStyles();
+  const besideButton = !subtitle && isValidElement(trailing) && trailing.type === Button;
   return (
     <View
       {...rest}
       style={[styles.card, styles[tone], divided ? styles.divided : { gap: spacing[gap] }, style]}
     >
       {title !== undefined && (
-        <Row style={divided && styles.dividedTitle}>
+        <Row style={[divided && styles.dividedTitle, besideButton && styles.besideButton]}>
           <Stack grow gap="xxs">
             <Text variant="headline" heading={2}>
               {title}
@@ -67,5 +69,7 @@ const useStyles = makeStyles(({ colors, radii }) => ({
   plain: { backgroundColor: colors.surface, borderColor: colors.divider },
   soft: { backgroundColor: colors.accentSoft, borderColor: colors.accentSoft },
   divided: { paddingVertical: spacing.xxs },
+  // A button's target is taller than the title, and reaches into the card's padding.
+  besideButton: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
   dividedTitle: { paddingTop: spacing.md, paddingBottom: spacing.xxs },
 }));

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -20,6 +20,11 @@ const FORMATS = {
     write: (date: Date) => date.toISOString().slice(11, 16),
   },
 };
+
+function within(value: string, min = value, max?: string) {
+  if (value < min) return min;
+  return max && value > max ? max : value;
+}
 
 /** Makes its children open the phone's own date or time picker. */
 export function Picker({
@@ -43,9 +48,14 @@ export function Picker({
     maximumDate: max ? read(max) : undefined,
   };
 
+  // Android's picker is a window of its own, which would otherwise stay up over the lock.
+  const dismiss = useRef<() => void>(undefined);
+  useEffect(() => () => dismiss.current?.(), []);
+
   const open = () => {
-    const first = value || start || max || min || fallback;
+    const first = within(value || start || max || min || fallback, min, max);
     if (Platform.OS !== 'android') return setPicked(first);
+    dismiss.current = () => void DateTimePickerAndroid.dismiss(mode).catch(() => false);
     DateTimePickerAndroid.open({
       ...options,
       value: read(first),

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { RadioGroup } from './RadioGroup';
 import { makeStyles } from './theme';
 import { ToggleRow } from './ToggleRow';
 
@@ -13,7 +14,7 @@ interface Props<T> {
 export function RadioList<T>({ label, options, value, onChange }: Props<T>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label}>
+    <RadioGroup label={label}>
       {options.map((option, index) => (
         <ToggleRow
           key={index}
@@ -26,7 +27,7 @@ export function RadioList<T>({ label, options, value, onChange }: Props<T>) {
           <View style={[styles.ring, option.value === value && styles.chosen]} />
         </ToggleRow>
       ))}
-    </View>
+    </RadioGroup>
   );
 }
 

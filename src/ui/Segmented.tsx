@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { RadioGroup } from './RadioGroup';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -17,7 +17,7 @@ interface Props<T> {
 export function Segmented<T>({ label, options, value, onChange, onClear, compact }: Props<T>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <RadioGroup label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -39,7 +39,7 @@ export function Segmented<T>({ label, options, value, onChange, onClear, compact
           </Touchable>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 

@@ -27,6 +27,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const show = useCallback<ShowToast>((message, action) => setToast({ message, action }), []);
   const action = toast?.action;
 
+  // "Saved" must not linger over the next form. One with an action stays for its time.
+  const moveOn = () => {
+    if (toast && !action) setToast(undefined);
+    return false;
+  };
+
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
@@ -39,7 +45,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={show}>
-      <AreaContext value={setArea}>{children}</AreaContext>
+      <AreaContext value={setArea}>
+        <View style={styles.app} onStartShouldSetResponderCapture={moveOn}>
+          {children}
+        </View>
+      </AreaContext>
       <View role="status" style={[styles.area, area]}>
         {toast && (
           <Row
@@ -81,6 +91,7 @@ export function useToastArea() {
 }
 
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
+  app: { flex: 1 },
   area: {
     position: 'absolute',
     top: 0,

@@ -1,12 +1,11 @@
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import type { UseFormSetValue } from 'react-hook-form';
 import { View } from 'react-native';
 import type { CheckInFields } from '@/domain/checkIns/form';
 import { RATING_NAMES, RATINGS, SEVERITY_NAMES } from '@/domain/checkIns/terms';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Disclosure } from '@/ui/Disclosure';
-import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Segmented } from '@/ui/Segmented';
 import { Stack } from '@/ui/Stack';
@@ -18,7 +17,9 @@ import { spacing } from '@/ui/theme';
 import { useFormats } from '../shared/device';
 import { SideEffects } from './SideEffects';
 
-const SEVERITIES = SEVERITY_NAMES.map((label, value) => ({ label, value }));
+// A phone's screen reader does not speak a group's name, so each choice carries it.
+const severitiesOf = (rating: string) =>
+  SEVERITY_NAMES.map((label, value) => ({ label, value, name: `${rating}: ${label}` }));
 
 const hasMore = (values: CheckInFields) =>
   values.raise ||
@@ -51,7 +52,7 @@ export function MoreCard({ values, setValue }: Props) {
                 <Segmented
                   compact
                   label={RATING_NAMES[rating]}
-                  options={SEVERITIES}
+                  options={severitiesOf(RATING_NAMES[rating])}
                   value={values[rating]}
                   onChange={(severity) => setValue(rating, severity)}
                   onClear={() => setValue(rating, null)}
@@ -86,10 +87,17 @@ function Sleep({ hours, onChange }: SleepProps) {
   const unit = hours === 1 ? 'hour' : 'hours';
   return (
     <Row justify="space-between">
-      <Row gap="none">
+      <Row gap="lg">
         <Text>Sleep</Text>
         {hours !== null && (
-          <IconButton icon={X} tone="muted" label="Clear sleep" onPress={() => onChange(null)} />
+          <Button
+            label="Clear"
+            name="Clear sleep"
+            variant="text"
+            size="small"
+            tone="muted"
+            onPress={() => onChange(null)}
+          />
         )}
       </Row>
       <Stepper

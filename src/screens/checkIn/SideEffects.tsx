@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { sideEffectChoices, withSideEffect } from '@/domain/checkIns/sideEffects';
 import { CHECK_IN_LIMITS } from '@/domain/checkIns/terms';
 import { text } from '@/domain/fields';
@@ -7,7 +7,6 @@ import { lastDays } from '@/domain/time/days';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Dialog } from '@/ui/Dialog';
-import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -28,16 +27,19 @@ export function SideEffects(props: Props) {
   const { all, atHand } = useMemo(() => sideEffectChoices(history?.entries ?? []), [history]);
   const [browsing, setBrowsing] = useState(false);
   return (
-    <Stack gap="xxs">
-      <Text>Side effects</Text>
-      <Chips {...props} offered={atHand}>
-        <IconButton
+    <Stack gap="none">
+      <Row justify="space-between">
+        <Text>Side effects</Text>
+        <Button
+          label="Add"
+          name="Add a side effect"
           icon={Plus}
-          variant="soft"
-          label="Add a side effect"
+          variant="text"
+          size="small"
           onPress={() => setBrowsing(true)}
         />
-      </Chips>
+      </Row>
+      <Chips {...props} offered={atHand} />
       {browsing && <AllSideEffects {...props} offered={all} onClose={() => setBrowsing(false)} />}
     </Stack>
   );
@@ -45,7 +47,7 @@ export function SideEffects(props: Props) {
 
 type ChoiceProps = Props & { offered: string[] };
 
-function Chips({ offered, chosen, onChange, children }: ChoiceProps & { children?: ReactNode }) {
+function Chips({ offered, chosen, onChange }: ChoiceProps) {
   // A name of the person's own stays in view once unticked, so that a slip costs no retyping.
   const [unticked, setUnticked] = useState<string[]>([]);
   const toggle = (name: string) => {
@@ -54,7 +56,7 @@ function Chips({ offered, chosen, onChange, children }: ChoiceProps & { children
     onChange(chosen.filter((each) => each !== name));
   };
   return (
-    <Row role="group" aria-label="Side effects" gap="xs">
+    <Row role="group" aria-label="Side effects" style={{ rowGap: 0 }}>
       {[...new Set([...offered, ...unticked, ...chosen])].map((name) => (
         <Chip
           key={name}
@@ -63,7 +65,6 @@ function Chips({ offered, chosen, onChange, children }: ChoiceProps & { children
           onPress={() => toggle(name)}
         />
       ))}
-      {children}
     </Row>
   );
 }

@@ -1,5 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import { EMPTY_PLAN, writtenParts } from '@/domain/help/safetyPlan';
+import { safetyPlanDocument } from '@/report/safetyPlan';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
@@ -8,15 +10,19 @@ import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
+import { useFormats, useNow } from '../shared/device';
 import { useSetting } from '../shared/diary';
 import type { ScreenProps } from '../shared/navigation';
+import { useShareDocument } from '../shared/useShareDocument';
 import { ContactRow } from './ContactRow';
 import { CrisisCard } from './CrisisLines';
-import { ExportPlanButton } from './ExportPlanButton';
 import { useHelpRegion } from './useHelpRegion';
 
 export function HelpNowScreen({ navigation }: ScreenProps<'HelpNow'>) {
   const plan = useSetting('safetyPlan') ?? EMPTY_PLAN;
+  const formats = useFormats();
+  const today = useNow().day;
+  const { share, busy } = useShareDocument();
   const region = useHelpRegion();
   const parts = writtenParts(plan);
   const edit = () => navigation.navigate('SafetyPlanEdit');
@@ -50,7 +56,13 @@ export function HelpNowScreen({ navigation }: ScreenProps<'HelpNow'>) {
       {plan.contacts.length + parts.length > 0 ? (
         <Columns minWidth={240} gap="sm">
           <Button label="Edit contacts and plan" variant="outline" icon={Pencil} onPress={edit} />
-          <ExportPlanButton plan={plan} line={region.line} />
+          <Button
+            label="Export as PDF"
+            variant="outline"
+            icon={Share}
+            busy={busy}
+            onPress={() => void share(safetyPlanDocument(plan, region.line, today, formats))}
+          />
         </Columns>
       ) : (
         <Card title="My contacts and safety plan" gap="md">
