@@ -71,7 +71,7 @@ function readDose(row: Row, layout: Layout, delimiter: string): Entry {
     return { row: row.number, reason: 'it is not clear if the dose was taken', written };
 
   const note = row.cells.slice(NOTES, Math.max(0, layout.dueUtc + shift)).join(delimiter);
-  if (/\d\dZ;\r?\n|\d\dZ\r?\n\d/.test(note)) {
+  if (/\d\dZ;\r?\n|\d\dZ\r?\n\d/.test(row.cells.join(delimiter))) {
     throw cutOff(`a spreadsheet has run other rows into the note in row ${row.number}`);
   }
   return {
