@@ -100,7 +100,7 @@ describe('a zip', () => {
     [51 * MB, '50 MB'],
     [100, 'does not hold what it lists'],
   ])('is refused when it lists %d bytes for a megabyte', async (stated, reason) => {
-    const zip = Buffer.from(zipSync({ a: new Uint8Array(MB) }));
+    const zip = Buffer.from(zipSync({ a: new Uint8Array(MB) }, { level: 0 }));
     zip.writeUInt32LE(stated, zip.indexOf('PK\x01\x02') + 24);
     await expect(outcomeOf(zip)).rejects.toThrow(reason);
   });
