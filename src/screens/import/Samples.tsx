@@ -68,7 +68,7 @@ export function MedicationSample({ doses }: { doses: readonly ImportedDose[] }) 
       </Card>
       <IconLine quiet icon={BellOff}>
         They come as history only, with no reminders. If you still take one, open it under Meds and
-        give it a schedule.
+        choose Start tracking.
       </IconLine>
     </Section>
   );
