@@ -15,8 +15,8 @@ export const tidy = (amount: number) => Math.round(amount * 1e6) / 1e6;
 const plainDigits = (typed: string) =>
   typed
     // Without the space, "1½" would unfold into eleven halves.
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
-    .normalize('NFKC')
+    .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC')}`)
+    .replace(/[，-９\s]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace('٫', '.')
     .replace('⁄', '/')

@@ -72,9 +72,9 @@ export function setStartDay(versions: Versions, day: Day): Versions {
 
 /** That day's doses are the last. Null takes the end away. */
 export function setEndDay(versions: Versions, day: Day | null, now: Now, note?: ChangeNote) {
-  if (day === endDayOf({ versions })) return versions;
   const last = versions.at(-1) ?? versions[0];
   const hasEnded = versionAt({ versions }, localTime(now)).state === 'stopped';
+  if (day === endDayOf({ versions }) && (day === null || hasEnded)) return versions;
   // Taking away an end that has passed would fill the days since with missed doses.
   const goesOn = hasEnded && (day === null || day >= now.day);
   const oldEnd = !goesOn && last.state === 'stopped' && versions.length > 1 ? last : undefined;
