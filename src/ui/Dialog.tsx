@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import {
-  createContext,
-  useContext,
+  
   useEffect,
   useLayoutEffect,
   useState,
@@ -25,8 +24,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles, spacing, useIsWide } from './theme';
 
-/** True while something, such as the lock, must not have dialogs drawn over it. */
-export const DialogsHidden = createContext(false);
+
 
 interface Props {
   title: string;
@@ -46,7 +44,6 @@ export function Dialog({ title, message, onClose, closeButton = true, footer, ch
   const wide = useIsWide();
   const away = useIsAway();
   useKeyboardPutAway();
-  if (useContext(DialogsHidden)) return null;
   return (
     <Overlay label={title} onClose={onClose}>
       <View

@@ -1,7 +1,7 @@
 import { createContext, Fragment, useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './Button';
-import { Dialog, DialogsHidden } from './Dialog';
+import { Dialog } from './Dialog';
 import { Icon, type IconGlyph } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -113,21 +113,17 @@ function queueInto(update: (change: (queue: ReactNode[]) => ReactNode[]) => void
 
 const DialogsContext = createContext<Dialogs | null>(null);
 
-interface Props {
-  /** Holds back every dialog below, for screens that stay mounted behind the lock. */
-  hidden?: boolean;
-  children: ReactNode;
-}
 
-export function DialogProvider({ hidden = false, children }: Props) {
+
+export function DialogProvider({ children }: { children: ReactNode }) {
   const [queue, setQueue] = useState<ReactNode[]>([]);
   const [dialogs] = useState(() => dialogsFor(queueInto(setQueue)));
   return (
     <DialogsContext value={dialogs}>
-      <DialogsHidden value={hidden}>
+      
         {children}
         {queue[0]}
-      </DialogsHidden>
+      
     </DialogsContext>
   );
 }
