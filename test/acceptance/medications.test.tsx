@@ -139,6 +139,9 @@ it('plans a taper once, and Today says when a step begins', async () => {
   await type('Change by (mg)', '25');
   await type('Until (mg)', '0');
   await type('Every', '2');
+  await press('Save steps');
+  await see('Choose a date');
+  await pick('First step on', '2027-04-16');
   await see('From Fri 14 May');
   await press('Save steps');
   for (const text of ['75 → 50 mg', '50 → 25 mg', 'Last day', 'Thu 13 May']) await see(text);
@@ -148,6 +151,32 @@ it('plans a taper once, and Today says when a step begins', async () => {
   await passUntil(device, '2027-04-30T07:30');
   await see('Sertraline: a new step begins today');
   await see('25 mg · 1 tablet');
+});
+
+it('adds, removes and corrects single steps, and logs an extra dose', async () => {
+  const { device } = await prescribe('2027-04-15T09:00', tablets(['08:00', '20:00']));
+  await openDetail(device);
+  await press('Add a dose step');
+  await pick('From', '2027-04-22');
+  await type('Amount at 20:00', '2');
+  await press('Save step');
+  await see('50 mg twice a day → 50 + 100 mg');
+  await press('Remove the step of Thu 22 Apr');
+  await press('Remove step');
+  await seeNo('Planned');
+
+  await press('More actions');
+  await press('Log an extra dose');
+  await type('Amount (tablets)', '1/2');
+  await pick('Time taken', '06:15');
+  await press('Save dose');
+  await see('Extra dose · Recorded later');
+  await see('Next dose: today at 20:00');
+
+  await press('Correct the step of Thu 15 Apr');
+  await type('Strength', '25 mg');
+  await press('Save correction');
+  await see('06:15 · 25 mg · 0.5 tablets');
 });
 
 it('pauses, resumes, stops, restarts and deletes', async () => {

@@ -86,6 +86,7 @@ test('every medication screen holds a long name at 200% text', async ({ page }) 
   await fill('Change by (mg)', '37,5');
   await fill('Until (mg)', '0');
   await fill('Every', '2');
+  await fill('First step on', '2027-04-16');
   await check('No more doses');
   await press('Save steps');
   await see('Planned');

@@ -1,11 +1,18 @@
-import type { Day } from '../time/days';
+import { addDays, type Day, daysBetween } from '../time/days';
 import type { Formats } from '../time/formats';
 import type { Now } from '../time/wallClock';
 import { typedAmount } from './amounts';
 import type { Course } from './edits';
 import type { MedicationFields } from './form';
 import type { MedicationProposal } from './proposal';
-import { amountsOf, commonAmount, isSameRegimen, toRegimen } from './regimen';
+import {
+  amountsOf,
+  commonAmount,
+  haveSameFields,
+  isSameRegimen,
+  toRegimen,
+  type TypedRegimen,
+} from './regimen';
 import type { Medication, Regimen, ScheduleDays } from './schema';
 import { currentVersion, endDayOf, startDayOf } from './versions';
 
@@ -56,7 +63,17 @@ const intervalFields = (days: number): SomeFields => ({
     : { every: String(days), period: 'days' }),
 });
 
-function regimenFields(regimen: Regimen, formats: Formats): SomeFields {
+/**
+ * The same days, counted from the latest round. Going from two weeks to three then means three
+ * weeks after the last injection, and not some multiple of three after the very first.
+ */
+function countedFromLatest(days: ScheduleDays, today: Day): ScheduleDays {
+  if (!('firstDay' in days) || days.firstDay > today) return days;
+  const round = days.type === 'interval' ? days.everyDays : days.daysOn + days.daysOff;
+  return { ...days, firstDay: addDays(today, -(daysBetween(days.firstDay, today) % round)) };
+}
+
+function regimenFields(regimen: Regimen, today: Day, formats: Formats): SomeFields {
   const { strength, unit, schedule } = regimen;
   const dose = { strength, unit, amount: typed(amountsOf(regimen)[0], formats) };
   if (schedule.type === 'historyOnly') return { ...dose, mode: null };
@@ -70,7 +87,7 @@ function regimenFields(regimen: Regimen, formats: Formats): SomeFields {
   }
   return {
     ...dose,
-    ...daysFields(schedule.days),
+    ...daysFields(countedFromLatest(schedule.days, today)),
     times: schedule.slots.map(({ time, amount }) => ({ time, amount: typed(amount, formats) })),
     amountsDiffer: commonAmount(regimen) === undefined,
   };
@@ -84,10 +101,12 @@ export function fieldsOf(
 ): MedicationFields {
   const { name, notes, remindersOn } = medication;
   const version = currentVersion(medication, now);
+  const startDay = startDayOf(medication);
   return {
     ...blankFields(now.day),
-    ...regimenFields(version, formats),
-    ...(!restart && { startDay: startDayOf(medication), endDay: endDayOf(medication) }),
+    firstDay: startDay < now.day ? now.day : null,
+    ...regimenFields(version, now.day, formats),
+    ...(restart ? { firstDay: now.day } : { startDay, endDay: endDayOf(medication) }),
     name,
     notes,
     remindersOn: remindersOn || version.schedule.type === 'historyOnly',
@@ -144,10 +163,20 @@ export function proposedFields(
   };
 }
 
+function withUntouchedDays(regimen: TypedRegimen, { schedule: old }: Regimen, today: Day) {
+  const { schedule } = regimen;
+  const isUntouched =
+    schedule.type === 'fixed' &&
+    old.type === 'fixed' &&
+    haveSameFields(schedule.days, countedFromLatest(old.days, today));
+  return isUntouched ? { ...regimen, schedule: { ...schedule, days: old.days } } : regimen;
+}
+
 /** The parts that differ from the medication as the form found it. The rest is left alone. */
 export function changedCourse(course: Course, found: Medication, then: Now): Partial<Course> {
-  const { regimen, startDay, endDay } = course;
+  const { startDay, endDay } = course;
   const before = currentVersion(found, then);
+  const regimen = withUntouchedDays(course.regimen, before, then.day);
   return {
     ...(!isSameRegimen(before, toRegimen(regimen, before)) && { regimen }),
     ...(startDay !== startDayOf(found) && { startDay }),

@@ -62,7 +62,7 @@ export function haveSameDose(a: Regimen, b: Regimen): boolean {
   );
 }
 
-const haveSameFields = (a: object, b: object) =>
+export const haveSameFields = (a: object, b: object) =>
   String(Object.entries(a).sort()) === String(Object.entries(b).sort());
 
 export function isSameRegimen(a: Regimen, b: Regimen): boolean {

@@ -1,4 +1,4 @@
-import { text } from '../fields';
+import { day, text } from '../fields';
 import { z } from '../zod';
 import { readAmount } from './amounts';
 import { MEDICATION_LIMITS } from './terms';
@@ -25,6 +25,9 @@ export const orEmpty = (field: z.ZodType<number, string>) =>
     .string()
     .transform((typed) => typed.trim() || null)
     .pipe(field.nullable());
+
+/** A date that starts empty, since no default would be safe. */
+export const chosenDayField = z.string().nullable().pipe(day);
 
 export const reasonField = text(MEDICATION_LIMITS.reason);
 

@@ -26,7 +26,8 @@ export function CatchUpScreen({ navigation, route }: ScreenProps<'CatchUp'>) {
   const answers = useRecentAnswers();
   const medications = useRecords('medications').filter(({ deleted }) => !deleted);
   const days = useDaysToCatchUp();
-  const [day, setDay] = useState(route.params?.day ?? days.at(-1));
+  const [latest] = useState(days.at(-1));
+  const day = route.params?.day ?? latest;
   const leave = () => navigation.goBack();
 
   const isInReach = answers && day !== undefined && inRange(day, catchUpRange(now.day));
@@ -49,7 +50,7 @@ export function CatchUpScreen({ navigation, route }: ScreenProps<'CatchUp'>) {
       variant="outline"
       size="small"
       disabled={to === undefined}
-      onPress={() => setDay(to)}
+      onPress={() => navigation.setParams({ day: to })}
     />
   );
 
@@ -73,7 +74,7 @@ export function CatchUpScreen({ navigation, route }: ScreenProps<'CatchUp'>) {
     >
       <PageTitle
         title={formats.relativeDate(day, now.day)}
-        subtitle="Fill in what you remember. It is fine to leave the rest."
+        subtitle="Fill in only what you remember."
       />
       {others.length > 0 && (
         <Row justify="space-between">

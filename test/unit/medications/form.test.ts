@@ -8,7 +8,7 @@ import {
 import type { MedicationProposal } from '@/domain/medications/proposal';
 import { toRegimen } from '@/domain/medications/regimen';
 import { doseText, scheduleText } from '@/domain/medications/words';
-import { british, prescribe } from '../../support/prescribe';
+import { british, prescribe, tablets } from '../../support/prescribe';
 
 const TODAY = '2027-04-15';
 const filled = (fields: Partial<MedicationFields>): MedicationFields => ({
@@ -85,6 +85,21 @@ it.each<[Partial<MedicationFields>, string[] | undefined]>([
   [{ endDay: '2027-04-14' }, ['endDay']],
 ])('finds in %j the problems %j', (fields, expected) => {
   expect(problems(filled(fields))).toEqual(expected);
+});
+
+it('counts a changed interval from the latest dose, not from the first', async () => {
+  const days = { type: 'interval', everyDays: 14, firstDay: '2027-03-01' } as const;
+  const life = await prescribe('2027-03-01T07:00', tablets(['08:00'], { days }));
+  life.clock.passUntil('2027-03-16T12:00');
+  const now = life.diary.now();
+  const fields = fieldsOf(life.medication(), {}, now, british);
+  const editFor = (every: string) =>
+    changedCourse(medicationFormSchema.parse({ ...fields, every }), life.medication(), now);
+
+  expect(editFor('2')).toEqual({});
+  await life.edit(editFor('3'));
+  const doses = await life.doses('2027-03-01', '2027-04-10');
+  expect(doses.map(({ day }) => day)).toEqual(['2027-03-01', '2027-03-15', '2027-04-05']);
 });
 
 describe('a scanned medication', () => {

@@ -5,6 +5,7 @@ import { lastDays } from '@/domain/time/days';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
+import { spacing } from '@/ui/theme';
 import { useFormats, useNow } from '../../shared/device';
 import { useHistory } from '../../shared/diary';
 import { DoseRow } from '../doses/DoseRow';
@@ -28,6 +29,7 @@ export function HistoryCard({ medication }: { medication: Medication }) {
           label="See all"
           variant="text"
           size="small"
+          style={{ marginVertical: -spacing.sm }}
           onPress={() => navigation.navigate('DoseHistory', { id: medication.id })}
         />
       }

@@ -10,6 +10,7 @@ import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 import { useFormats, useNow } from '../../shared/device';
 import { useRecentAnswers } from '../hooks';
 import { DayGrid, type Mark, MarkCell, markOf } from './DayGrid';
@@ -70,6 +71,7 @@ export function LastDaysCard({ medication }: { medication: Medication }) {
           label="Catch up"
           variant="text"
           size="small"
+          style={{ marginBottom: -spacing.md }}
           onPress={() => navigation.navigate('CatchUp', { day: gap.day })}
         />
       )}

@@ -1,4 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
@@ -25,16 +24,13 @@ export function ComingUpCard({ medication }: { medication: Medication }) {
   const next = answers && nextDose([medication], answers, now);
   if (!next) return null;
   const count = dosesAhead([medication], answers, now, DAYS_AHEAD).length;
-  const { remindersOn } = medication;
   return (
     <Card title="Coming up">
       <IconLine icon={Clock}>Next dose: {whenText(next, now.day, formats)}</IconLine>
       <IconLine icon={CalendarDays}>
         {counted(count, 'dose')} in the next {DAYS_AHEAD} days
       </IconLine>
-      <IconLine icon={remindersOn ? Bell : BellOff}>
-        Reminders are {remindersOn ? 'on' : 'off'}
-      </IconLine>
+      {!medication.remindersOn && <IconLine icon={BellOff}>Its reminders are off</IconLine>}
     </Card>
   );
 }

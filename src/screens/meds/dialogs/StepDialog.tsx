@@ -1,10 +1,10 @@
 import { correctDose, planDose } from '@/diary/medications/medications';
-import { day, text } from '@/domain/fields';
+import { text } from '@/domain/fields';
 import { typedAmount } from '@/domain/medications/amounts';
 import { amountsOf, mapAmounts, slotsOf } from '@/domain/medications/regimen';
 import type { Regimen, Version } from '@/domain/medications/schema';
 import { MEDICATION_LIMITS } from '@/domain/medications/terms';
-import { amountField, reasonField } from '@/domain/medications/typedFields';
+import { amountField, chosenDayField, reasonField } from '@/domain/medications/typedFields';
 import { unitsText } from '@/domain/medications/words';
 import { dayOf } from '@/domain/time/wallClock';
 import { z } from '@/domain/zod';
@@ -15,7 +15,7 @@ import { FormPicker } from '../fields';
 import { FormDialog, type MedicationDialogProps, useDialogForm } from './FormDialog';
 
 const schema = z.object({
-  day: z.string().nullable().pipe(day),
+  day: chosenDayField,
   strength: text(MEDICATION_LIMITS.strength).trim(),
   amounts: z.array(z.object({ amount: amountField() })),
   reason: reasonField,

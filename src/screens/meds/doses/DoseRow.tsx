@@ -64,7 +64,7 @@ export function DoseRow({ dose, title, showsTime = true, children }: Props) {
 
   return (
     <Stack gap="none" style={{ paddingVertical: spacing.sm }}>
-      <Row style={{ minHeight: size.target }}>
+      <Row style={{ minHeight: size.target, alignContent: 'center' }}>
         <Stack grow gap="none">
           <Text variant="bodyStrong">{title ?? medication.name}</Text>
           <Text variant="caption" tone="muted">

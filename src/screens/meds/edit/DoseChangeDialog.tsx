@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { day as dayField } from '@/domain/fields';
 import type { Course } from '@/domain/medications/edits';
+import { haveSameDose } from '@/domain/medications/regimen';
 import type { Applies } from '@/domain/medications/regimenEdits';
 import { MEDICATION_LIMITS } from '@/domain/medications/terms';
 import { reasonField } from '@/domain/medications/typedFields';
@@ -46,7 +47,9 @@ export function DoseChangeDialog({ editor, course, onAnswer }: Props) {
   // A medication that stays stopped has no doses ahead to change.
   const isOver =
     change?.before.state === 'stopped' && course.endDay !== null && course.endDay <= now.day;
-  const [choice, setChoice] = useState(isOver ? 'correction' : 'now');
+  const onlyAddsStrength =
+    !!change && haveSameDose(change.before, { ...change.after, strength: '' });
+  const [choice, setChoice] = useState(isOver || onlyAddsStrength ? 'correction' : 'now');
   const [day, setDay] = useState<Day>(now.day);
   const [reason, setReason] = useState(editor.draft.form.getValues('reason'));
   if (!change) return null;

@@ -63,7 +63,9 @@ function SomeDays({ control }: Props) {
           name="firstDay"
           label="Counted from"
           empty="The start date"
-          hint={pattern === 'cycle' ? 'The first day of a cycle.' : 'The day of a dose.'}
+          hint={
+            pattern === 'cycle' ? 'The first day of a cycle.' : 'The day of your last or next dose.'
+          }
         />
       )}
     </>

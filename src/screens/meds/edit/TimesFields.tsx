@@ -6,6 +6,7 @@ import { CheckboxRow } from '@/ui/CheckboxRow';
 import { Columns } from '@/ui/Columns';
 import { FieldError } from '@/ui/FieldError';
 import { Row } from '@/ui/Row';
+import { Stack } from '@/ui/Stack';
 import { TimeField } from '@/ui/TimeField';
 import { useFormats } from '../../shared/device';
 import { FormText } from '../../shared/FormText';
@@ -58,26 +59,28 @@ export function TimesFields({ form }: { form: MedicationForm }) {
   return (
     <>
       {amountsDiffer && entries}
-      <Row>
-        {!amountsDiffer && entries}
-        {unused !== undefined && fields.length < MEDICATION_LIMITS.times && (
-          <Button
-            label="Add time"
-            icon={Plus}
-            variant="text"
-            size="small"
-            onPress={() => append({ time: unused, amount: '' }, { shouldFocus: false })}
+      <Stack gap="none">
+        <Row gap="none">
+          {!amountsDiffer && entries}
+          {unused !== undefined && fields.length < MEDICATION_LIMITS.times && (
+            <Button
+              label="Add time"
+              icon={Plus}
+              variant="text"
+              size="small"
+              onPress={() => append({ time: unused, amount: '' }, { shouldFocus: false })}
+            />
+          )}
+        </Row>
+        <FieldError message={errors.times?.root?.message ?? errors.times?.message} />
+        {(fields.length > 1 || amountsDiffer) && (
+          <CheckboxRow
+            label="A different amount at each time"
+            value={amountsDiffer}
+            onChange={setAmountsDiffer}
           />
         )}
-      </Row>
-      <FieldError message={errors.times?.root?.message ?? errors.times?.message} />
-      {(fields.length > 1 || amountsDiffer) && (
-        <CheckboxRow
-          label="A different amount at each time"
-          value={amountsDiffer}
-          onChange={setAmountsDiffer}
-        />
-      )}
+      </Stack>
     </>
   );
 }
