@@ -95,14 +95,16 @@ export function createPhoneNotifier(phone: PhoneModules, clock: Clock): Notifier
       (await system.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
 
     async schedule(reminder) {
+      const { title, body } = wordsOf(reminder);
       await registered();
       await system.scheduleNotificationAsync({
         identifier: reminder.id,
         content: {
-          ...wordsOf(reminder),
+          title,
+          body,
           sound: true,
           interruptionLevel: reminder.kind === 'checkIn' ? 'active' : 'timeSensitive',
-          ...(isAboutDose(reminder.kind) && { categoryIdentifier: DOSE_CATEGORY }),
+          categoryIdentifier: isAboutDose(reminder.kind) ? DOSE_CATEGORY : undefined,
         },
         trigger: triggerOf(reminder),
       });

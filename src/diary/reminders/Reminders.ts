@@ -4,9 +4,9 @@ import type { Ports } from '@/ports';
 import type { Notifier, Permission, ReminderResponse } from '@/ports/notifier';
 import { createQueue } from '../queue';
 import type { Diary } from '../storage/Diary';
-import { type Lobby, lobbyOf } from '../vault/lobby';
+import { lobbyOf } from '../vault/lobby';
 import { readFacts, watchFacts } from './facts';
-import { type Need, noteAsking, notePress } from './inbox';
+import { type Need, noteAsking, notePress, type ReminderLobby } from './inbox';
 
 /** Long enough for the screen to draw what was just saved. */
 const AFTER_FRAME_MS = 150;
@@ -39,7 +39,7 @@ export class Reminders {
 
   constructor(
     private readonly ports: Pick<Ports, 'clock' | 'lifecycle' | 'notifier'>,
-    private readonly lobby: Lobby,
+    private readonly lobby: ReminderLobby,
   ) {}
 
   subscribe = (listener: () => void) => {
@@ -90,7 +90,8 @@ export class Reminders {
       this.publish({ receipt: 'unsaved', destination: subject });
       return notifier.showNow('unsaved').catch(() => this.publish({ failed: true }));
     }
-    await this.plan({ unattended: true });
+    // A plan is already waiting if the press has brought the app to the front.
+    await this.plan({ unattended: this.timer === undefined });
   };
 
   acknowledge(part: 'destination' | 'receipt') {

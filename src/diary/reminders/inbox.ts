@@ -4,6 +4,8 @@ import { HOUR_MS, type LocalTime, MINUTE_MS, type Now } from '@/domain/time/wall
 import type { ReminderResponse } from '@/ports/notifier';
 import type { Lobby } from '../vault/lobby';
 
+export type ReminderLobby = Pick<Lobby, 'read' | 'update'>;
+
 /** Buttons pressed on notifications. It holds times only, and is written without the diary's key. */
 export interface Inbox {
   /** Waiting for the diary to be opened. */
@@ -21,12 +23,12 @@ const EMPTY: Inbox = { taken: [], snoozes: [], seen: [], asked: [] };
 const PRESSES_REMEMBERED = 40;
 const SNOOZE_KEPT_MS = 24 * HOUR_MS;
 
-export const readInbox = async (lobby: Lobby) =>
+export const readInbox = async (lobby: ReminderLobby) =>
   (await lobby.read<Inbox>('reminderInbox')) ?? EMPTY;
 
 /** Resolves false for a press that was noted before. */
 export async function notePress(
-  lobby: Lobby,
+  lobby: ReminderLobby,
   response: ReminderResponse,
   due: LocalTime,
   now: Now,
@@ -50,7 +52,7 @@ export async function notePress(
 }
 
 /** Resolves false if the person was asked for this before. */
-export async function noteAsking(lobby: Lobby, need: Need) {
+export async function noteAsking(lobby: ReminderLobby, need: Need) {
   let isNew = false;
   await lobby.update<Inbox>('reminderInbox', (inbox = EMPTY) => {
     isNew = !inbox.asked.includes(need);
@@ -60,7 +62,7 @@ export async function noteAsking(lobby: Lobby, need: Need) {
 }
 
 /** Drops the oldest `count` answers, which the diary now holds. */
-export const dropMerged = (lobby: Lobby, count: number) =>
+export const dropMerged = (lobby: ReminderLobby, count: number) =>
   lobby.update<Inbox>(
     'reminderInbox',
     (inbox) => inbox && { ...inbox, taken: inbox.taken.slice(count) },

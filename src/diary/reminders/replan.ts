@@ -12,13 +12,12 @@ import type { Clock } from '@/ports/clock';
 import type { Notifier } from '@/ports/notifier';
 import { takeFromReminder } from '../medications/answers';
 import { type Diary, DiaryClosedError } from '../storage/Diary';
-import type { Lobby } from '../vault/lobby';
-import { dropMerged, type Inbox, readInbox } from './inbox';
+import { dropMerged, type Inbox, readInbox, type ReminderLobby } from './inbox';
 
 interface Device {
   clock: Clock;
   notifier: Notifier;
-  lobby: Lobby;
+  lobby: ReminderLobby;
 }
 
 interface Occasion {
@@ -31,7 +30,7 @@ interface Occasion {
 const wantsNothing = ({ courses, visits, checkInTime }: Timetable) =>
   courses.length + visits.length === 0 && checkInTime === null;
 
-const keepTimetable = (lobby: Lobby, timetable: Timetable) =>
+const keepTimetable = (lobby: ReminderLobby, timetable: Timetable) =>
   lobby.update('reminderPlan', (stored) =>
     !stored && wantsNothing(timetable) ? undefined : timetable,
   );
@@ -42,7 +41,12 @@ const withTaken = (timetable: Timetable, taken: Inbox['taken']): Timetable => ({
 });
 
 /** In this order, a kill at any point leaves each answer in the inbox, or in both other places. */
-async function exchange(lobby: Lobby, diary: Diary, timetable: Timetable, taken: Inbox['taken']) {
+async function exchange(
+  lobby: ReminderLobby,
+  diary: Diary,
+  timetable: Timetable,
+  taken: Inbox['taken'],
+) {
   await keepTimetable(lobby, timetable);
   if (taken.length === 0) return;
   try {
@@ -91,7 +95,7 @@ export async function replan(device: Device, { open, unattended }: Occasion) {
 
   const listed = await notifier.scheduled();
   const now = clock.now();
-  const late = listed.filter((id) => mayBeOnItsWay(id, timetable, snoozes, now));
+  const late = listed.filter(mayBeOnItsWay(timetable, snoozes, now));
   const lateSingles = late.filter((id) => !readId(id).isRepeat);
   const plan = planReminders(timetable, snoozes, now, MAX_SCHEDULED - lateSingles.length);
 

@@ -1,7 +1,8 @@
 import { scheduledOn, type Timed } from '../doses/schedule';
 import type { ScheduleDays } from '../medications/schema';
-import { addDays, type Day, daysBetween, weekdayOf } from '../time/days';
+import { daysBetween, weekdayOf } from '../time/days';
 import { dayOf, type LocalTime, type Now, type TimeOfDay, toInstant } from '../time/wallClock';
+import { daysFrom } from './nearDays';
 import { type Reminder, repeats, single } from './reminder';
 
 const WEEK = 7;
@@ -17,9 +18,8 @@ function periodOf(days: ScheduleDays): number {
 
 /** The doses to come. Days are counted from today, which is 0. */
 export function dosesAhead(courses: readonly Timed[], answered: ReadonlySet<LocalTime>, now: Now) {
-  const days: Day[] = [now.day];
-  const dayAt = (count: number) => (days[count] ??= addDays(now.day, count));
-  const countTo = (local: LocalTime) => Math.max(0, daysBetween(now.day, dayOf(local)));
+  const dayAt = (count: number) => daysFrom(now.day, count);
+  const countTo = (local: LocalTime) => (local > now.day ? daysBetween(now.day, dayOf(local)) : 0);
   const today = weekdayOf(now.day);
   const weekdayAt = (count: number) => (today + count) % WEEK;
   const hasPassed = (count: number, time: TimeOfDay) =>
@@ -49,7 +49,7 @@ export function dosesAhead(courses: readonly Timed[], answered: ReadonlySet<Loca
 
   /** The weekdays and times at which every firing from now on has an unanswered dose. */
   function repeatable(): Coverage {
-    const lastAnswered = Math.max(0, ...[...answered].filter((due) => due > now.day).map(countTo));
+    const lastAnswered = Math.max(0, ...[...answered].map(countTo));
     const isWanted = (count: number, time: TimeOfDay) =>
       !answered.has(`${dayAt(count)}T${time}`) &&
       outlooks.some(({ timesOn }) => timesOn(count).includes(time));
@@ -60,6 +60,7 @@ export function dosesAhead(courses: readonly Timed[], answered: ReadonlySet<Loca
       const certainFrom = Math.max(settled, lastAnswered + 1);
       for (let sample = settled; sample < settled + WEEK; sample++) {
         for (const time of timesOn(period === 1 ? settled : sample)) {
+          if (coverage.get(time)?.has(weekdayAt(sample))) continue;
           let count = sample % WEEK;
           while (count < certainFrom && (isWanted(count, time) || hasPassed(count, time))) {
             count += WEEK;

@@ -12,17 +12,11 @@ import {
   nowAt,
   timeOf,
   toInstant,
+  toLocalTime,
 } from '../time/wallClock';
 import { dosesAhead } from './dosesAhead';
-import {
-  asLastCall,
-  NUDGE_MINUTES,
-  readId,
-  type Reminder,
-  repeats,
-  single,
-  subjectOf,
-} from './reminder';
+import { daysFrom } from './nearDays';
+import { asLastCall, NUDGE_MINUTES, readId, type Reminder, repeats, single } from './reminder';
 import type { Timetable } from './timetable';
 
 /** iOS keeps 64 requests and drops the rest without a word. */
@@ -68,7 +62,7 @@ function checkInReminders({ checkInTime: time, checkedIn }: Timetable, now: Now)
   const singles = [...skipping].flatMap((weekday) => {
     const first = (weekday - weekdayOf(now.day) + 7) % 7;
     return Array.from({ length: CHECK_IN_DAYS / 7 }, (_, week) =>
-      addDays(now.day, first + 7 * week),
+      daysFrom(now.day, first + 7 * week),
     )
       .filter((day) => !checkedIn.includes(day))
       .map((day) => single('checkIn', day, instantOn(day)));
@@ -77,33 +71,37 @@ function checkInReminders({ checkInTime: time, checkedIn }: Timetable, now: Now)
   return [...repeats('checkIn', time, weekdays, now), ...singles.filter(({ at }) => at > now.at)];
 }
 
-/** Snoozes and nudges. Each moves on to a free minute, since two at once would look the same. */
-function followUps(timetable: Timetable, snoozes: readonly Snooze[], now: Now) {
-  const used = new Set<LocalTime>();
-  function freeMinute(at: EpochMs): EpochMs {
-    const minute = localTime(nowAt(at, now.zone));
-    if (used.has(minute) || awaitsAnswer(timetable, minute)) return freeMinute(at + MINUTE_MS);
-    used.add(minute);
-    return at;
+/** A snooze or a nudge moves on to a free minute, since two at once would look the same. */
+const freeMinute = (at: EpochMs, isUsed: (at: EpochMs) => boolean): EpochMs =>
+  isUsed(at) ? freeMinute(at + MINUTE_MS, isUsed) : at;
+
+function snoozeReminders(timetable: Timetable, snoozes: readonly Snooze[], now: Now): Reminder[] {
+  const found: Reminder[] = [];
+  const isUsed = (at: EpochMs) =>
+    found.some((other) => other.at === at) || awaitsAnswer(timetable, toLocalTime(at, now.zone));
+  for (const { due, until } of snoozes) {
+    if (awaitsAnswer(timetable, due)) found.push(single('snooze', due, freeMinute(until, isUsed)));
   }
+  return found.filter(({ at }) => at > now.at);
+}
 
-  const snoozed = snoozes
-    .filter(({ due }) => awaitsAnswer(timetable, due))
-    .map(({ due, until }) => single('snooze', due, freeMinute(until)))
-    .filter(({ at }) => at > now.at);
+function nudges({ nudge, courses, answered }: Timetable, snoozes: readonly Snooze[], now: Now) {
+  if (!nudge) return [];
+  const delay = NUDGE_MINUTES * MINUTE_MS;
+  const doses = dosesAhead(courses, new Set(answered), nowAt(now.at - 2 * delay, now.zone))
+    .minutes(MAX_SCHEDULED)
+    .map((due) => ({ due, at: toInstant(due, now.zone) }));
+  const used = new Set([...doses.map(({ at }) => at), ...snoozes.map(({ until }) => until)]);
+  const isUsed = (at: EpochMs) => used.has(at);
 
-  function nudges(limit: number): Reminder[] {
-    if (!timetable.nudge) return [];
-    const delay = NUDGE_MINUTES * MINUTE_MS;
-    const earlier = nowAt(now.at - 2 * delay, now.zone);
-    return dosesAhead(timetable.courses, new Set(timetable.answered), earlier)
-      .minutes(limit)
-      .filter((due) => !snoozes.some((snooze) => snooze.due === due))
-      .map((due) => single('nudge', due, freeMinute(toInstant(due, now.zone) + delay)))
-      .filter(({ at }) => at > now.at);
+  const found: Reminder[] = [];
+  for (const dose of doses) {
+    if (snoozes.some(({ due }) => due === dose.due)) continue;
+    const at = freeMinute(dose.at + delay, isUsed);
+    used.add(at);
+    if (at > now.at) found.push(single('nudge', dose.due, at));
   }
-
-  return { snoozed, nudges };
+  return found;
 }
 
 /**
@@ -117,12 +115,14 @@ export function planReminders(
   room = MAX_SCHEDULED,
 ): Reminder[] {
   const doses = dosesAhead(timetable.courses, new Set(timetable.answered), now).reminders(room + 1);
-  const { snoozed, nudges } = followUps(timetable, snoozes, now);
+  const snoozed = snoozeReminders(timetable, snoozes, now);
   const visits = visitReminders(timetable, now);
   const needed = [...doses, ...snoozed, ...visits].sort(soonestFirst);
 
   if (needed.length <= room) {
-    const extras = [...checkInReminders(timetable, now), ...nudges(room)].sort(soonestFirst);
+    const extras = [...checkInReminders(timetable, now), ...nudges(timetable, snoozes, now)].sort(
+      soonestFirst,
+    );
     return [...needed, ...extras.slice(0, room - needed.length)].sort(soonestFirst);
   }
 
@@ -136,24 +136,20 @@ export function planReminders(
 }
 
 /** Whether a reminder's time has just passed and it is still wanted. Android may yet deliver it. */
-export function mayBeOnItsWay(
-  id: string,
-  timetable: Timetable,
-  snoozes: readonly Snooze[],
-  now: Now,
-) {
+export function mayBeOnItsWay(timetable: Timetable, snoozes: readonly Snooze[], now: Now) {
   const isRecent = (at: EpochMs) => at <= now.at && now.at - at < GRACE_MS;
-  const { kind } = readId(id);
-  const subject = subjectOf({ id, deliveredAt: now.at }, now.zone);
-  if (subject.type === 'visit') {
-    return timetable.visits.some(
-      (visit) => visit.id === subject.id && isRecent(remindAt(visit, now)),
-    );
-  }
-  if (subject.type !== 'dose' || kind === 'nudge') return false;
-  const wasDue =
-    kind === 'snooze'
-      ? snoozes.some(({ due, until }) => due === subject.due && isRecent(until))
-      : isRecent(toInstant(subject.due, now.zone));
-  return wasDue && awaitsAnswer(timetable, subject.due);
+  const [since, minute] = [toLocalTime(now.at - GRACE_MS, now.zone), localTime(now)];
+
+  return (id: string): boolean => {
+    const { kind, about, isRepeat } = readId(id);
+    if (kind === 'visit') {
+      return timetable.visits.some((visit) => visit.id === about && isRecent(remindAt(visit, now)));
+    }
+    const due = isRepeat ? `${daysFrom(now.day, about <= now.time ? 0 : -1)}T${about}` : about;
+    const wasDue =
+      kind === 'snooze'
+        ? snoozes.some((snooze) => snooze.due === due && isRecent(snooze.until))
+        : kind === 'dose' && due <= minute && due > since;
+    return wasDue && awaitsAnswer(timetable, due);
+  };
 }

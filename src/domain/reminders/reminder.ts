@@ -9,6 +9,7 @@ import {
   type TimeOfDay,
   toInstant,
 } from '../time/wallClock';
+import { daysFrom } from './nearDays';
 import type { ReminderSettings } from './schema';
 
 export const NO_EXTRAS: ReminderSettings = { nudge: false, checkInTime: null };
@@ -63,7 +64,7 @@ export const isAboutDose = (kind: string) => ['dose', 'snooze', 'nudge'].include
 /** Fixed words only, since a notification shows on the lock screen. */
 export const wordsOf = ({ kind, lastCall }: Pick<Reminder, 'kind' | 'lastCall'>) => ({
   title: TITLES[kind],
-  ...(lastCall && { body: 'Reminders are running out. Open Diary to keep them coming.' }),
+  body: lastCall && 'Reminders are running out. Open Diary to keep them coming.',
 });
 
 /** `about` is the local time that a dose is due, a visit's id or a check-in's day. */
@@ -76,7 +77,7 @@ export const single = (kind: ReminderKind, about: string, at: EpochMs): Reminder
 export function nextFiring({ time, weekday }: Repeat, now: Now): EpochMs {
   const first = weekday === null ? 0 : (weekday - weekdayOf(now.day) + 7) % 7;
   const after = (days: number) =>
-    toInstant(localTime({ day: days === 0 ? now.day : addDays(now.day, days), time }), now.zone);
+    toInstant(localTime({ day: daysFrom(now.day, days), time }), now.zone);
   const at = after(first);
   return at > now.at ? at : after(weekday === null ? 1 : 7);
 }
@@ -107,7 +108,7 @@ const EARLY_MS = HOUR_MS;
 
 function lastOccurrence(time: TimeOfDay, deliveredAt: EpochMs, zone: string) {
   const seen = nowAt(deliveredAt + EARLY_MS, zone);
-  const due = localTime({ day: addDays(seen.day, seen.time >= time ? 0 : -1), time });
+  const due = localTime({ day: seen.time >= time ? seen.day : addDays(seen.day, -1), time });
   return { due, offBy: Math.abs(deliveredAt - toInstant(due, zone)) };
 }
 
@@ -120,6 +121,6 @@ export function subjectOf({ id, deliveredAt }: Delivery, zone: string): Subject 
 
   // After a journey, it may have fired by the clock of either end.
   const here = lastOccurrence(about, deliveredAt, zone);
-  const there = lastOccurrence(about, deliveredAt, plannedZone);
+  const there = plannedZone === zone ? here : lastOccurrence(about, deliveredAt, plannedZone);
   return { type: 'dose', due: (here.offBy <= there.offBy ? here : there).due };
 }
