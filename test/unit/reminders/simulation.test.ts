@@ -25,10 +25,10 @@ const PLANTED: [Fault, life: number, (real: Notifier) => Partial<Notifier>][] = 
   ],
   [
     'a reminder for an answered or ended dose',
-    2,
+    18,
     (real) => ({
-      schedule: (reminder) =>
-        real.schedule({ ...reminder, repeat: reminder.repeat && { time: '03:07', weekday: null } }),
+      cancel: async () => undefined,
+      schedule: async (reminder) => (reminder.repeat ? real.schedule(reminder) : undefined),
     }),
   ],
   [
