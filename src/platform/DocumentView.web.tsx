@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { previewWidth } from '@/domain/paper';
 import type { PreviewProps } from '@/ports/documents';
@@ -6,6 +6,7 @@ import { withAppFonts } from './appFonts.web';
 
 export function DocumentView({ document, label, zoomed }: PreviewProps) {
   const [box, setBox] = useState<{ width: number; height: number }>();
+  const page = useMemo(() => withAppFonts(document.html), [document]);
   const scale = zoomed || !box?.width ? 1 : Math.min(1, box.width / previewWidth(document.paper));
   return (
     <View
@@ -18,7 +19,7 @@ export function DocumentView({ document, label, zoomed }: PreviewProps) {
           key={document.html}
           title={label}
           sandbox="allow-same-origin"
-          srcDoc={withAppFonts(document.html)}
+          srcDoc={page}
           style={{
             position: 'absolute',
             border: 0,

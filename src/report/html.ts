@@ -30,6 +30,10 @@ function withRunsApart(line: string): Content {
     .map((part, index) => (index % 2 === 1 ? html`<bdi>${part}</bdi>` : part));
 }
 
+/** For SVG text, which has no `bdi`: keeps the dose after a right-to-left name on its right. */
+export const directionClosed = (name: string) =>
+  RIGHT_TO_LEFT_RUN.test(name) ? `${name}\u200E` : name;
+
 /** A person's own words within a line. Their direction never reorders what stands around them. */
 export const typed = (text: string) => html`<bdi>${withRunsApart(text)}</bdi>`;
 

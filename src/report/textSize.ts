@@ -1,12 +1,14 @@
 // Pages and graphs are laid out where no font can be measured. These widths, in ems, are a little
 // above Inter's, which is wider than the phones' own typefaces.
 const NARROW = " .,:;'’!|iljI·";
+const INVISIBLE = '\u200D\u200E\uFE0F';
 const SLIM = 'ftr1()-/';
 const WIDE = 'mwMW%@';
 /** From arrows on: CJK, emoji and other symbols. */
 const FIRST_FULL_WIDTH = '\u2020';
 
 function widthOf(character: string): number {
+  if (INVISIBLE.includes(character)) return 0;
   if (NARROW.includes(character)) return 0.28;
   if (SLIM.includes(character)) return 0.41;
   if (WIDE.includes(character)) return 0.92;

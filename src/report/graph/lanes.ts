@@ -2,6 +2,7 @@ import { doseText } from '@/domain/medications/words';
 import type { Course } from '@/domain/summary/courses';
 import { counted } from '@/domain/text/words';
 import { addDays, type Day } from '@/domain/time/days';
+import { directionClosed } from '../html';
 import { fitText, textWidth } from '../textSize';
 import { lapses, unscheduledDoses } from './doseMarks';
 import type { Frame } from './frame';
@@ -61,7 +62,8 @@ function namedCaption(frame: Frame, { name }: Course, wordings: readonly string[
   const room = width - axis.left;
   const shortest = wordings.at(-1) ?? '';
   const nameRoom = Math.max(room / 3, room - textWidth(` ${shortest}`, look.fontSize));
-  const prefix = look.medium === 'screen' ? fitText(name, look.fontSize, nameRoom) : '';
+  const prefix =
+    look.medium === 'screen' ? directionClosed(fitText(name, look.fontSize, nameRoom)) : '';
   const texts = wordings.map((wording) => `${prefix} ${wording}`);
   return caption(frame, firstToFit(texts, look.fontSize, room) ?? `${prefix} ${shortest}`);
 }
@@ -76,13 +78,15 @@ function marginName({ axis, look }: Frame, { name }: Course, y: number): Mark[] 
 function scheduledParts(frame: Frame, course: Course) {
   const { colors, fontSize: size, barHeight, medium } = frame.look;
   const segments = segmentsOf(frame, course).map((segment, index, all) => {
-    const isNamed = medium === 'screen' && index === all.length - 1;
     const wordings = medium === 'screen' ? [segment.dose] : segment.wordings;
-    const texts = isNamed ? wordings.map((each) => `${course.name} ${each}`) : wordings;
-    const inside = firstToFit(texts, size, segment.right - segment.left);
+    const isNamed = medium === 'screen' && index === all.length - 1;
+    const wanted = isNamed ? [`${directionClosed(course.name)} ${segment.dose}`] : wordings;
+    const within = (texts: string[]) => firstToFit(texts, size, segment.right - segment.left);
+    const inside = within(wanted);
     const mayLead = inside === undefined && index === 0;
-    const before = mayLead ? firstToFit(texts, size, segment.left - frame.axis.left) : undefined;
-    return { ...segment, inside, before };
+    const before = mayLead ? firstToFit(wanted, size, segment.left - frame.axis.left) : undefined;
+    const isTold = (inside ?? before) !== undefined;
+    return { ...segment, before, isTold, inside: isTold ? inside : within(wordings) };
   });
 
   const bars = (top: number): Band => {
@@ -111,7 +115,7 @@ function scheduledParts(frame: Frame, course: Course) {
   };
 
   const last = segments.at(-1);
-  if ((last?.inside ?? last?.before) !== undefined) return [bars];
+  if (last?.isTold) return [bars];
   const wordings = last
     ? [series(segments.map(({ dose }) => dose)), last.dose]
     : [course.latest.state];

@@ -16,17 +16,32 @@ interface Choice {
 
 const CHOICES: Choice[] = [
   { name: 'toRaise', label: 'What I want to raise', hint: 'Questions and marked check-ins' },
-  { name: 'visits', label: 'Visits' },
+  { name: 'visits', label: 'Visits', hint: 'What was discussed, and next steps' },
   {
     name: 'feelingNotes',
     label: 'Feeling notes',
     hint: 'How you felt after each visit',
     partOf: 'visits',
   },
-  { name: 'otherVisits', label: 'Visits with other clinicians', partOf: 'visits', only: 'visit' },
-  { name: 'medications', label: 'Medications with adherence' },
-  { name: 'mood', label: 'Mood graph and check-ins' },
-  { name: 'ratings', label: 'Sleep, ratings and side effects', partOf: 'mood' },
+  {
+    name: 'otherVisits',
+    label: 'Visits with other clinicians',
+    hint: 'Those with another clinic or clinician name',
+    partOf: 'visits',
+    only: 'visit',
+  },
+  {
+    name: 'medications',
+    label: 'Medications with adherence',
+    hint: 'Doses, changes and your reasons for them',
+  },
+  { name: 'mood', label: 'Mood graph and check-ins', hint: 'Each day’s score' },
+  {
+    name: 'ratings',
+    label: 'Sleep, ratings and side effects',
+    hint: 'From More in a check-in',
+    partOf: 'mood',
+  },
   {
     name: 'notes',
     label: 'Unmarked check-in notes',
@@ -37,7 +52,7 @@ const CHOICES: Choice[] = [
   {
     name: 'questionnaireAnswers',
     label: 'Questionnaire answers',
-    hint: 'Each answer, including the one on self-harm',
+    hint: 'The one on self-harm too',
     partOf: 'questionnaires',
   },
   {
