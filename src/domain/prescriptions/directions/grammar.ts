@@ -30,6 +30,7 @@ const FRACTIONS = [
   }),
   rule('number -? half', ({ numbers: [count] }) => count === 1 && number(0.5)),
   rule('number -? quarter', ({ numbers: [count] }) => number(product(count, 0.25))),
+  rule('number -? numeral and? number? a?', () => number(null)),
   rule('half a?', () => number(0.5)),
   rule('quarter a?', () => number(0.25)),
 ];
@@ -96,6 +97,14 @@ const TIMES_AND_RANGES = [
   rule(`number ${UNIT} to|or|- number ${UNIT}`, (match) => [number(null), term(lastKind(match))]),
   rule('number times -|to|or number times', () => [number(null), term('times')]),
   rule('number -|to|or number', () => number(null)),
+  // A range that has lost its dash ("every 4 6 hours"), or "twenty five".
+  rule('number number', ({ numbers: [first, second], follows, precedes }) => {
+    const tensAndOnes = !!first && !!second && first >= 20 && first % 10 === 0 && second < 10;
+    const range =
+      follows('every') ||
+      (precedes('times|hourly') && !follows('start|take') && second === (first ?? 0) + 1);
+    return ((tensAndOnes && precedes(UNIT)) || range) && number(null);
+  }),
   rule(`${WEEKDAY} -|to ${WEEKDAY}`, ({ terms }) => {
     const [from = 0, , to = 0] = terms.map(({ kind }) => WEEKDAYS.indexOf(kind));
     const length = ((to - from + 7) % 7) + 1;
@@ -110,6 +119,7 @@ const ASIDES = [
   rule(`number ${PERIOD} dispense`, ({ follows }) => !follows('for|x|every') && nothing()),
   rule(`dispense :? number ${UNIT}?`, nothing),
   rule(`${PERIODIC} dispensing`, nothing),
+  rule('weekly|monthly dispense', ({ precedes }) => precedes('end|stop|word') && nothing()),
   // "1 tablet (5 mg total) daily": the total restates the amount and leaves the schedule alone.
   rule('number mg|ml|measure limit', ({ terms, follows }) =>
     follows(`number|${UNIT}`) ? terms.slice(0, 2) : false,

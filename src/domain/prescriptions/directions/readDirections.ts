@@ -49,6 +49,7 @@ const has = (terms: Term[], ...kinds: string[]) => terms.some((one) => isAny(one
 const valuesOf = (terms: Term[], kind: string) => [
   ...new Set(terms.filter((one) => one.kind === kind).map(({ value }) => value)),
 ];
+const isHourly = (terms: Term[]) => terms.some(({ unit }) => unit === 'hour');
 const single = (values: (number | null)[]) => (new Set(values).size === 1 && values[0]) || null;
 
 /** A taper, a loading dose or a planned step: no one schedule describes it. */
@@ -63,7 +64,9 @@ function changesOverTime(terms: Term[], clauses: Clause[]): boolean {
   const oneAfterAnother = timed.length > 1 && !terms.some(isMoment) && !has(terms, 'or', 'weekday');
   return (
     has(terms, 'taper') ||
-    after('then').some((one) => isTiming(one) || isAny(one, 'amount', 'needed', 'adjust')) ||
+    after('then').some(
+      (one) => isTiming(one) || isAny(one, 'amount', 'needed', 'adjust', 'directed'),
+    ) ||
     // "To reduce cholesterol" is a reason, and "reduce to 1" a step.
     (has(terms, 'adjust') && (!isAny(step[0], 'word') || has(step, 'number', 'amount', 'dose'))) ||
     (has(terms, 'first') && amounts.length > 1) ||
@@ -73,20 +76,21 @@ function changesOverTime(terms: Term[], clauses: Clause[]): boolean {
   );
 }
 
-/** "In the evening at bedtime" and "every morning at 7am" name one moment twice. */
+/** "In the evening at bedtime" and "every morning at 7am" name one moment twice. A long list does not. */
 const SAME_MOMENT_MINUTES = 3 * 60;
 
 function momentsOf({ terms, amount }: Clause): Moment[] {
   const named: Term[] = [];
   // "0-0-1 after dinner": words after a grid describe its doses and add none.
   const hasGrid = terms.some(({ unit }) => unit === 'grid');
+  const leeway = valuesOf(terms, 'part').length > 3 ? 0 : SAME_MOMENT_MINUTES;
   terms.forEach((current, at) => {
     if (!isMoment(current) || (hasGrid && current.unit !== 'grid')) return;
     const before = terms[at - 1];
     const repeats =
       isMoment(before) &&
       (isAny(before, 'part') || isAny(current, 'part')) &&
-      Math.abs((before?.value ?? 0) - (current.value ?? before?.value ?? 0)) <= SAME_MOMENT_MINUTES;
+      Math.abs((before?.value ?? 0) - (current.value ?? before?.value ?? 0)) <= leeway;
     if (repeats && isAny(before, 'clock')) return;
     if (repeats) named.pop();
     named.push(current);
@@ -133,11 +137,17 @@ function dosesPerDay(terms: Term[], clauses: Clause[]): number | null {
     const extra = terms.some(
       (one, at) => isAny(one, 'and') && isAny(terms[at - 1], 'interval') && isMoment(terms[at + 1]),
     );
-    if (extra) return count && count + named;
+    if (extra && count !== 4) return count && count + named;
+    // "Every 4 hours, at most 8 a day" does not go on round the clock.
+    if (has(terms, 'limit') && isHourly(terms) && (count ?? 0) > 4) return null;
     const withMealsToo = has(terms, 'meals') && named === 1 && count !== 4;
     return count && named <= count && !withMealsToo ? count : null;
   }
-  if (has(terms, 'divided', 'ceiling')) return null;
+  // "In the morning to help you sleep at night": the second moment may be a reason and no dose.
+  const last = terms.findLastIndex(isMoment);
+  if (has(terms, 'divided', 'ceiling') || (named > 1 && isAny(terms[last - 1], 'word', 'for'))) {
+    return null;
+  }
   return has(terms, 'meals') && has(terms, 'and') && named === 1 ? null : Math.max(named, 1);
 }
 
@@ -187,7 +197,7 @@ export function readDirections(text: string): Directions {
     moments: (moments.length === timesPerDay ? moments : []).map((moment) =>
       comparable ? moment : { ...moment, amount: null },
     ),
-    evenlySpaced: terms.some(({ kind, unit }) => kind === 'count' && unit === 'hour'),
+    evenlySpaced: isHourly(terms),
     weekdays: everyWeek && !has(terms, 'except') ? weekdays.sort((a, b) => a - b) : [],
   };
 }

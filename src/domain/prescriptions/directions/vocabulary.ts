@@ -22,6 +22,8 @@ const SPELLINGS: Record<string, string> = {
   '50': 'fifty',
   '60': 'sixty',
   '90': 'ninety',
+  // These change the number before them, in ways too rare to be worth reading.
+  numeral: 'hundred thousand third thirds point',
   half: 'half a_half hlf',
   quarter: 'quarter a_quarter quarters',
 
@@ -52,11 +54,12 @@ const SPELLINGS: Record<string, string> = {
   '2 times daily': 'bd bid bds b_d b_i_d',
   '3 times daily': 'tds tid t_d_s t_i_d',
   '4 times daily': 'qds qid q_d_s q_i_d',
-  every: 'every each per q evry ever ev',
+  every: 'every each per q q_. evry ever ev',
   a: 'a an',
   daily: 'daily everyday qd qday qdaily dly daly dialy daliy dail dailly dayly',
   weekly: 'weekly wkly qw qwk qweek qweekly',
-  monthly: 'monthly',
+  // Neither a month nor "biweekly" is one fixed number of days.
+  monthly: 'monthly biweekly bi_weekly bi_-_weekly',
   hourly: 'hourly hrly hly',
   'every 2': `every_other every_second every_2_nd alternate alternating alt alternative every_alternate
     q_other each_alternate`,
@@ -93,26 +96,29 @@ const SPELLINGS: Record<string, string> = {
   'monday wednesday friday': 'mwf',
   'monday to friday': 'weekdays',
 
-  needed: 'prn sos p_r_n',
+  needed: `prn sos p_r_n occasionally if_unable when_unable if_anxious when_anxious if_agitated
+    when_agitated if_in_pain when_in_pain if_you_cannot if_you_can_'_t`,
   if: 'if as when whenever where unless',
   need: 'needed need needs required require reqd req necessary nec',
   errand: 'appointment appt visit review labs test tests bloods monitoring authorization',
   directed: 'directed mdu asd ud advised instructed',
-  then: 'then thereafter followed_by alternating_with afterwards after_that',
-  taper: 'taper tapering tapered titrate titrating titration wean weaning gradually loading',
+  then: 'then thereafter followed_by alternating_with week_2_: day_2_: afterwards after_that',
+  taper:
+    'taper tapering tapered titrate titrating titration wean weaning gradually loading build_up',
   adjust: 'increase increased increasing reduce reduced reducing decrease decreased decreasing',
-  first: `stat now immediately today tonight initially first_day 1_st_day first_dose on_day to_start day_1_: week_1_:
+  first: `stat now immediately today tonight initially first_day 1_st_day first_dose on_day to_start start_with
     at_once straight_away`,
   divided: 'divided split',
-  except: 'except omit excluding apart_from days_off day_off day_break days_break week_off',
+  except: 'cycle except omit excluding apart_from days_off day_off day_break days_break week_off',
   upto: 'upto up_to',
   limit: `max maximum mdd exceed more_than limit total up_to_max up_to_a_max up_to_maximum
-    up_to_a_maximum to_make making`,
+    up_to_a_maximum to_make making while_awake`,
   not: `not don_'_t dont never avoid`,
   dispense: `dispense dispensed disp issue issued collect collected supply supplied supervised mitte
     qty quantity pick_up`,
   dispensing: `dispensing script scripts prescription prescriptions collection pickup dosette dossette
     nomad tray instalments installments value values intake`,
+  word: 'reduced_dose increased_dose dose_increase dose_decrease',
   stop: '. ; ! instr',
   and: 'and & plus also',
   or: 'or',
@@ -129,7 +135,7 @@ const SPELLINGS: Record<string, string> = {
   in: 'in into',
   // Words that carry nothing, so that their neighbours meet.
   '': `the of by mouth po oral orally route sl sublingual sublingually to_be_taken to_be_given
-    to_be_used be taken ( ) [ ] (_s_) # = only early late o_'_clock oclock`,
+    to_be_used be taken ( ) [ ] (_s_) # = only before after about again wm wf ac pc early late o_'_clock oclock`,
 };
 
 const PHRASES = new Map(
@@ -158,13 +164,19 @@ function isOneSlipFrom(word: string, target: string): boolean {
   );
 }
 
-/** Pharmacy systems run fields together ("bidprnanxiety", "dailyx5"), and people drop spaces. */
-const JOINT = /(prn|instr(?!uct)|(?:x|daily|days?|night|times|tabs?|tablets?|bid|tid|qid)$)/;
+/** Pharmacy systems run their fields together at these: "bidprnanxiety", "dailyinstrwith". */
+const FIELD_START = /(prn|instr(?!uct))/;
+/** People drop the space after the first of these, or before the second: "tidwm", "dailyx5". */
+const JOINTS = [
+  /^(bid|tid|qid|daily|po|take|at|every|once|twice)/,
+  /(x|daily|days?|night|times|tabs?|tablets?)$/,
+];
 
 /** The known word or words that an unknown one stands for, or else the word itself. */
 export function respell(word: string): string[] {
   if (PHRASES.has(word)) return [word];
-  const parts = word.split(JOINT).filter(Boolean);
-  if (/prn|instr/.test(word) || parts.every((part) => PHRASES.has(part))) return parts;
-  return [FORGIVEN.find((target) => isOneSlipFrom(word, target)) ?? word];
+  const split = (at: RegExp) => word.split(at).filter(Boolean);
+  if (FIELD_START.test(word)) return split(FIELD_START).flatMap(respell);
+  const pair = JOINTS.map(split).find((parts) => parts.every((part) => PHRASES.has(part)));
+  return pair ?? [FORGIVEN.find((target) => isOneSlipFrom(word, target)) ?? word];
 }

@@ -13,11 +13,13 @@ const DIGIT = String.raw`[\dOoIlSB|]`;
 const NUMBER = String.raw`[.,]?${DIGIT}{1,7}(?:[.,·']${DIGIT}{1,4}){0,2}`;
 const SURE_UNIT = 'mgs?|mcg|[µμu]g|milligrams?|micrograms?|meq';
 const UNIT = String.raw`(?:${SURE_UNIT}|grams?|gm?|units?|unt|i\.?u|mmol|mls?|%)(?![a-z])`;
+/** Two ingredients may go without a unit when the form follows: "400/80 tab". */
+const BARE_PAIR = String.raw`(?<=\d/\d{2,4})(?= (?:tab|cap))`;
 const PER = 'ml|g|dose|actuation|actuat|act|spray|puff|hours?|hrs?|h';
 
 const STRENGTH = new RegExp(
   String.raw`(?:(?<![\p{L}\d])|(?<=\p{L}{4})(?=[\d.,]))` +
-    String.raw`${NUMBER}(?: ?(?:${UNIT})? ?(?:[-–/+]|to|or) ?${NUMBER}){0,3}[ -]?${UNIT}` +
+    String.raw`${NUMBER}(?: ?(?:${UNIT})? ?(?:[-–/+]|to|or) ?${NUMBER}){0,3}(?:[ -]?${UNIT}|${BARE_PAIR})` +
     String.raw`(?: ?(?:/|per|in) ?(?:${NUMBER} ?)?(?:${PER})(?![a-z]))?`,
   'giu',
 );

@@ -1,0 +1,57 @@
+import type { SeenWord } from '@/domain/prescriptions/image/engine';
+import { paint, pixel } from '@/domain/prescriptions/image/grey';
+import { measurePrint } from '@/domain/prescriptions/image/levelling';
+import { evenLighting } from '@/domain/prescriptions/image/lighting';
+import { proofreader } from '@/domain/prescriptions/image/proofreading';
+
+/** Rows of letter-sized blocks, dropping by `slope`. */
+const isPrint = (x: number, y: number, slope = 0) => x % 14 < 6 && (y - x * slope + 400) % 40 < 12;
+
+it('lifts a shadow off the paper and keeps the print under it', () => {
+  const even = evenLighting(
+    paint(400, 200, (x, y) => (isPrint(x, y) ? 30 : 240) * (x > 200 ? 0.45 : 1)),
+  );
+  expect([pixel(even, 310, 25), pixel(even, 310, 45)]).toEqual([255, 0]);
+});
+
+it('measures the tilt and size of print, and finds none on a blank page', () => {
+  const print = measurePrint(paint(400, 200, (x, y) => (isPrint(x, y, 0.07) ? 0 : 255)));
+  expect(print).toEqual({ angle: expect.closeTo(0.07, 2), letterHeight: 12 });
+  expect(measurePrint(paint(400, 200, () => 255))).toBeNull();
+});
+
+describe('proofreading a number', () => {
+  async function proofread([first = '', ...again]: string[], { point = false } = {}) {
+    const page = paint(100, 60, (x, y) => {
+      const digit = y >= 10 && y < 40 && ((x >= 10 && x < 30) || (x >= 46 && x < 66));
+      return digit || (point && x >= 35 && x < 40 && y >= 35 && y < 40) ? 0 : 255;
+    });
+    const seen = (text: string, width: number): SeenWord[] => [
+      { text, confidence: 95, frame: { left: 10, top: 10, width, height: 30 } },
+    ];
+    const engine = {
+      readPage: async () => [],
+      readLine: async () => seen(again.shift() ?? '', 100),
+    };
+    return (await proofreader(page, engine)(seen(first, 56)))[0];
+  }
+
+  it('is sure when the readings agree', async () => {
+    expect(await proofread(['25', '25', '25'])).toMatchObject({ text: '25', sure: true });
+  });
+
+  it('is unsure when one reading objects', async () => {
+    expect(await proofread(['25', '25', '75'])).toMatchObject({ sure: false });
+  });
+
+  it('is unsure when every reading misses a point that is in the pixels', async () => {
+    expect(await proofread(['25', '25', '25'], { point: true })).toMatchObject({ sure: false });
+  });
+
+  it('takes the point that the close-ups found', async () => {
+    expect(await proofread(['25', '2.5', '2.5'], { point: true })).toMatchObject({
+      text: '2.5',
+      sure: true,
+    });
+  });
+});
