@@ -167,7 +167,7 @@ it('explains a denied permission and offers manual entry', async () => {
 it('keeps nothing of a cancelled reading or an unreadable photo', async () => {
   const { device, reopen } = await openScan('');
   const large = { ...PHOTO, jpeg: new Uint8Array(50_000) };
-  const holdsPhoto = () => device.database.rows().some(({ sealed }) => sealed.length > 50_000);
+  const holdsPhoto = () => device.database.rows().some(({ body }) => body.length > 50_000);
   device.photos.willGive(large);
   device.textReader.willRead(new Promise(() => {}));
   await press('Take a photo');

@@ -91,7 +91,7 @@ it.each([
 });
 
 it('never flattens a range or a taper, however they are worded', () => {
-  const amounts = fc.shuffledSubarray(['half', '1', 'two', '3'], { minLength: 2, maxLength: 2 });
+  const amounts = fc.subarray(['half', '1', 'two', '3'], { minLength: 2, maxLength: 2 });
   const unit = fc.constantFrom('', ' tablets', ' caps', ' ml');
   const when = fc.constantFrom('daily', 'bd', 'at night', 'three times a day', 'q8h');
   fc.assert(

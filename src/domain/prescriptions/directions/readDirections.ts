@@ -162,7 +162,11 @@ function daysBetween(terms: Term[], weekdays: number[]): number | null {
   return terms.some(isMoment) ? 1 : null;
 }
 
-const whole = (value: number | null) => (Number.isInteger(value) ? value : null);
+/** No count of doses or days on a prescription is larger. */
+const LARGEST_COUNT = 999;
+
+const whole = (value: number | null) =>
+  value && Number.isInteger(value) && value <= LARGEST_COUNT ? value : null;
 
 export function readDirections(text: string): Directions {
   const terms = withBareAmounts(withoutWarnings(toPhrases(text)));
