@@ -3,11 +3,11 @@ import { openAsBlob } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
-import { readBackup } from '@/diary/backup/backupFile';
+import { joinParts, readBackup } from '@/diary/backup/backupFile';
 import { type BackupSource, readHeader } from '@/diary/backup/envelope';
 import { backupKeyFrom } from '@/diary/backup/secret';
 import type { BackupKey } from '@/diary/backup/state';
-import { type DiaryContents, ENTRY_KINDS, RECORD_KINDS } from '@/domain/records';
+import type { DiaryContents } from '@/domain/records';
 
 const USAGE = `Usage: npm run -s open-backup -- BACKUP NEW_FOLDER
 
@@ -49,11 +49,7 @@ async function unpack(file: BackupSource, key: BackupKey, folder: string) {
     // An id comes from the file, so it must not be able to name a path.
     photo: (id, jpeg) => writeFile(join(folder, 'photos', `${encodeURIComponent(id)}.jpg`), jpeg),
   });
-  const lists = [...RECORD_KINDS, ...ENTRY_KINDS].map(
-    (kind) => [kind, parts.flatMap<unknown>((part) => part[kind] ?? [])] as const,
-  );
-  const settings = parts.find((part) => part.settings)?.settings ?? {};
-  const diary = { createdAt, ...Object.fromEntries(lists), settings };
+  const diary = { createdAt, ...joinParts(parts) };
   await writeFile(join(folder, 'diary.json'), `${JSON.stringify(diary, null, 2)}\n`);
 }
 

@@ -1,6 +1,6 @@
 import { webcrypto } from 'node:crypto';
-import { writeBackup } from '@/diary/backup/backupFile';
-import type { BackupSource } from '@/diary/backup/envelope';
+import { joinParts, readBackup, writeBackup } from '@/diary/backup/backupFile';
+import { type BackupSource, readHeader } from '@/diary/backup/envelope';
 import { backupKeyFrom } from '@/diary/backup/secret';
 import type { DiaryContents } from '@/domain/records';
 
@@ -30,3 +30,34 @@ export const sourceOf = (bytes: Uint8Array): BackupSource => ({
   size: bytes.length,
   read: async (offset, length) => bytes.subarray(offset, offset + length),
 });
+
+export const EMPTY_DIARY: DiaryContents = joinParts([]);
+
+/** All that a backup under `RECOVERY_CODE` holds. */
+export async function contentsOf(bytes: Uint8Array) {
+  const file = sourceOf(bytes);
+  const { stretching } = await readHeader(webcrypto, file);
+  const key = await backupKeyFrom(webcrypto, 'recoveryCode', RECOVERY_CODE, stretching);
+  const parts: Partial<DiaryContents>[] = [];
+  const photos = new Map<string, Uint8Array>();
+  await readBackup(webcrypto, file, key, {
+    part: (part) => parts.push(part),
+    photo: (id, jpeg) => photos.set(id, jpeg),
+  });
+  return { contents: joinParts(parts), photos };
+}
+
+/** Adds prescriptions, each with bytes of its own in place of a photo. */
+export function withPhotos(contents: DiaryContents, count: number, bytesEach = 300) {
+  const prescriptions = Array.from({ length: count }, (_, index) => ({
+    id: `prescription-${index}`,
+    day: '2027-01-20',
+    capturedAt: Date.UTC(2027, 0, 20),
+    issuedOn: null,
+    text: `Label ${index}`,
+  }));
+  const photos = new Map<string, Uint8Array>(
+    prescriptions.map(({ id }) => [id, new Uint8Array(Buffer.alloc(bytesEach, `photo of ${id} `))]),
+  );
+  return { contents: { ...contents, prescriptions }, photos };
+}

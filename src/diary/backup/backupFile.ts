@@ -94,3 +94,12 @@ export async function readBackup(
   reader.finish();
   return { createdAt };
 }
+
+/** For a computer, which has the memory to hold every part at once. */
+export function joinParts(parts: readonly Partial<DiaryContents>[]): DiaryContents {
+  const lists = [...RECORD_KINDS, ...ENTRY_KINDS].map(
+    (kind) => [kind, parts.flatMap<unknown>((part) => part[kind] ?? [])] as const,
+  );
+  const settings = parts.find((part) => part.settings)?.settings ?? {};
+  return { ...Object.fromEntries(lists), settings } as DiaryContents;
+}

@@ -165,7 +165,7 @@ export class Vault {
       await job();
     } catch (error) {
       this.keyring?.forgetKey();
-      const by = error instanceof WrongKeyError ? 'keyMissing' : 'storage';
+      const by = error instanceof WrongKeyError ? 'damaged' : 'storage';
       this.enter(error instanceof DiaryClosedError ? { is: 'locked' } : { is: 'blocked', by });
     }
   }
@@ -174,9 +174,10 @@ export class Vault {
     return this.inTurn(async () => {
       const keyring = this.ownKeyring();
       const result = await job(keyring);
-      // The lock fell while it was being turned off.
+      if (this.mustLock) this.lockNow();
+      this.publish({});
+      // The lock fell just as it was being turned off.
       if (this.state.stage.is === 'locked' && !keyring.lock) void this.start();
-      else this.publish({});
       return result;
     });
   }

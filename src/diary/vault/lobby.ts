@@ -4,6 +4,7 @@ import type { VaultPorts } from '@/ports/vault';
 import { createQueue } from '../queue';
 import { fromJsonBytes, toJsonBytes } from '../storage/catalog';
 import { cipherFor, randomBytes } from './cipher';
+import { formatAfter, MIGRATIONS } from './migrations';
 import { SealedArea } from './sealedArea';
 import { tableOf } from './table';
 
@@ -42,6 +43,9 @@ export class Lobby {
       const before = JSON.stringify(stored);
       const value = change(stored);
       if (JSON.stringify(value) === before) return;
+      if ((await tableOf(this.ports.database).format()) > formatAfter(MIGRATIONS)) {
+        throw new Error('The database belongs to a newer version');
+      }
 
       const area = storedArea ?? (await this.newArea());
       if (value === undefined) await area.commit(new Map(), [ROW_IDS[item]]);

@@ -36,6 +36,13 @@ const EXPLANATIONS: Record<Obstacle, Explanation> = {
       'The diary is here, but its key cannot be read. That can happen after a reinstall or a move to a new device, and sometimes a restart puts it right. Nothing has been changed.',
     resorts: ['restore', 'erase'],
   },
+  damaged: {
+    icon: HardDrive,
+    title: 'This diary is damaged',
+    message:
+      'Its key is here, but nothing that is stored opens with it. Nothing has been changed. A backup can bring your diary back.',
+    resorts: ['restore', 'erase'],
+  },
   storage: {
     icon: HardDrive,
     title: 'The diary’s storage cannot be opened',

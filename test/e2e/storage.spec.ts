@@ -1,0 +1,88 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { chromium } from '@playwright/test';
+import { launchOptions, phone } from './support/browser';
+import { openFreshDiary } from './support/diary';
+import { expect, test } from './support/test';
+import { button, checkIn, field, fillCheckIn, heading } from './support/vault';
+
+test('no file of the browser’s profile holds what was typed', async ({ baseURL }, info) => {
+  const marker = 'quince-harbour-marker';
+  const profile = info.outputPath('profile');
+  const launch = () =>
+    chromium.launchPersistentContext(profile, { ...launchOptions, ...phone, baseURL });
+
+  const first = await launch();
+  const page = await first.newPage();
+  await openFreshDiary(page);
+  await checkIn(page, marker);
+  await first.close();
+
+  const files = readdirSync(profile, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+  const holding = (text: string, encoding: BufferEncoding = 'utf8') =>
+    files.filter((file) => readFileSync(file).includes(text, 0, encoding));
+  expect(holding('CREATE TABLE sealed_rows')).toHaveLength(1);
+  expect([...holding(marker), ...holding(marker, 'utf16le')]).toEqual([]);
+
+  const second = await launch();
+  const reopened = await second.newPage();
+  await reopened.goto('./');
+  await expect(reopened.getByText(marker)).toBeVisible();
+  await second.close();
+});
+
+test('a second tab says so, and takes over when the first closes', async ({ page, context }) => {
+  await openFreshDiary(page);
+  const second = await context.newPage();
+  await second.goto('./');
+  await expect(heading(second, 'Your diary is open in another tab')).toBeVisible();
+  await button(second, 'Help now').click();
+  await expect(second.getByText('Samaritans').first()).toBeVisible();
+
+  await checkIn(page, 'written in the first tab');
+  await page.close();
+  await expect(second.getByText('written in the first tab')).toBeVisible();
+});
+
+test('a diary without its key is explained, and no new key is made', async ({ page }) => {
+  await openFreshDiary(page);
+  await checkIn(page, 'without a key');
+  await page.evaluate(
+    () => new Promise((done) => (indexedDB.deleteDatabase('diary-keystore').onsuccess = done)),
+  );
+
+  const explanation = heading(page, 'This diary cannot be opened on this device');
+  await page.reload();
+  await button(page, 'Try again').click();
+  await expect(explanation).toBeVisible();
+  await page.reload();
+  await expect(explanation).toBeVisible();
+  await expect(button(page, 'Restore a backup')).toBeVisible();
+  await expect(button(page, 'Delete all data')).toBeVisible();
+});
+
+test('a save past the storage quota is reported, and works once there is room', async ({
+  page,
+  context,
+}) => {
+  await openFreshDiary(page);
+  // An open file keeps the room that it was already granted.
+  const { origin } = new URL(page.url());
+  const session = await context.newCDPSession(page);
+  await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  await page.reload();
+
+  await fillCheckIn(page, 'kept in the form');
+  await button(page, 'Save check-in').click();
+  await expect(heading(page, 'Could not save')).toBeVisible();
+  await button(page, 'OK').click();
+  await expect(field(page, 'Note (optional)')).toHaveValue('kept in the form');
+
+  await session.send('Storage.overrideQuotaForOrigin', { origin });
+  await button(page, 'Save check-in').click();
+  await expect(button(page, /^Mood 7 of 10/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('kept in the form')).toBeVisible();
+});

@@ -1,0 +1,34 @@
+import { expect, type Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+
+export const field = (page: Page, name: string) => page.getByLabel(name, { exact: true });
+
+export async function openFromMore(page: Page, row: string | RegExp) {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, row).click();
+}
+
+/** From Today, up to Save. */
+export async function fillCheckIn(page: Page, note: string) {
+  await button(page, 'Mood 7').click();
+  await field(page, 'Note (optional)').fill(note);
+}
+
+export async function checkIn(page: Page, note: string) {
+  await fillCheckIn(page, note);
+  await button(page, 'Save check-in').click();
+  await expect(button(page, /^Mood 7 of 10/)).toBeVisible();
+}
+
+/** From a screen with "Set a passcode". */
+export async function setPasscode(page: Page, digits: string) {
+  await button(page, 'Set a passcode').click();
+  await button(page, 'Use a 6-digit passcode instead').click();
+  await heading(page, 'Choose a passcode').waitFor();
+  await page.keyboard.type(digits + digits);
+}
