@@ -34,7 +34,7 @@ it('refuses half a backup, then restores the whole of it and plans reminders aga
   await press('Choose a backup file');
   await see(/^This backup is incomplete/);
   expect(await nextLaunch(device)).toEqual(checkIns(1));
-  expect(PENDING).toEqual([]);
+  expect(device.notifier.system.pending).toEqual([]);
 
   device.files.toPick = backup;
   await press('Choose a backup file');
@@ -49,7 +49,7 @@ it('refuses half a backup, then restores the whole of it and plans reminders aga
   await see('How is your mood today?');
   expect(await nextLaunch(device)).toEqual(contents);
   for (const [id, jpeg] of photos) expect(await (await reopen()).photo(id)).toEqual(jpeg);
-  await waitFor(() => expect(PENDING).not.toEqual([]));
+  await waitFor(() => expect(device.notifier.system.pending).not.toEqual([]));
   expect(device.files.leftovers()).toEqual([]);
 });
 

@@ -9,7 +9,7 @@ type Device = ReturnType<typeof fakeDevice>;
 
 /** The vault as the app finds it at launch. */
 export async function launchVault(device: Device): Promise<Vault> {
-  const vault = new Vault(device.ports as unknown as ConstructorParameters<typeof Vault>[0]);
+  const vault = new Vault(device.ports);
   await vault.start();
   return vault;
 }

@@ -11,6 +11,9 @@ import { BackupRefusal } from './problems';
 import { type BackupKey, noteBackup } from './state';
 import { addToTally, NOTHING, type Tally } from './tally';
 
+/** Each commit rewrites the index and waits for the disk, and each photo held takes memory. */
+const PHOTOS_PER_COMMIT = 5;
+
 export interface CheckedBackup {
   file: BackupSource;
   key: BackupKey;
@@ -101,16 +104,23 @@ export function restore(
   onStep?: OnStep,
 ): Promise<void> {
   return vault.createDiary(lock, async (diary) => {
+    const photos: [id: string, jpeg: Uint8Array][] = [];
+    const storePhotos = () =>
+      diary.write((tx) => photos.splice(0).forEach((photo) => tx.setPhoto(...photo)));
     const { createdAt } = await readBackup(
       crypto,
       file,
       key,
       {
         part: (part) => diary.write((tx) => addContents(tx, part)),
-        photo: (id, jpeg) => diary.write((tx) => tx.setPhoto(id, jpeg)),
+        async photo(id, jpeg) {
+          photos.push([id, jpeg]);
+          if (photos.length === PHOTOS_PER_COMMIT) await storePhotos();
+        },
       },
       onStep,
     );
+    await storePhotos();
     await diary.write((tx) => noteBackup(tx, { key, lastAt: createdAt }));
   });
 }

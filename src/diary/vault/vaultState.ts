@@ -1,7 +1,8 @@
 import type { Diary } from '../storage/Diary';
 import type { LockKind } from './keyRecord';
 
-export type Obstacle = 'keyMissing' | 'damaged' | 'storage' | 'newerFormat' | 'otherTab' | 'eraseUnfinished';
+export type Obstacle =
+  'keyMissing' | 'damaged' | 'storage' | 'newerFormat' | 'otherTab' | 'eraseUnfinished';
 
 export type Stage =
   | { is: 'starting' }

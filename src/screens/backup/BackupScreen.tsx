@@ -20,7 +20,7 @@ import { useVault } from '../lock/vaultContext';
 import { ChooseSecret } from './ChooseSecret';
 import { RecoveryCode } from './RecoveryCode';
 import { useBackupAge } from './useBackupAge';
-import { useLongJob } from './useLongJob';
+import { useLongJob } from '../shared/useLongJob';
 
 const RISK =
   Platform.OS === 'web'

@@ -9,7 +9,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
 import { NewPassphrase } from '../lock/NewPassphrase';
 import { HERE } from '../lock/place';
-import { useAttempt } from '../lock/useAttempt';
+import { useAttempt } from '../shared/useAttempt';
 import { usePorts } from '../shared/device';
 import { useDiary } from '../shared/diary';
 

@@ -10,7 +10,7 @@ import { useVault } from '../lock/vaultContext';
 import { usePorts } from '../shared/device';
 import type { Comparison } from './OpenBackup';
 import { RestorePreview } from './RestorePreview';
-import { useLongJob } from './useLongJob';
+import { useLongJob } from '../shared/useLongJob';
 
 export function ConfirmRestore({ onBack, ...comparison }: Comparison & { onBack: () => void }) {
   const { crypto } = usePorts();

@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { ExactField, SecretField } from '../lock/SecretField';
 import { useVault } from '../lock/vaultContext';
 import { usePorts } from '../shared/device';
-import { useLongJob } from './useLongJob';
+import { useLongJob } from '../shared/useLongJob';
 import type { PickedBackup } from './usePickedBackup';
 
 export interface Comparison {

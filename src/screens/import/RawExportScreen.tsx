@@ -12,7 +12,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { useToast } from '@/ui/toast';
-import { useLongJob } from '../backup/useLongJob';
+import { useLongJob } from '../shared/useLongJob';
 import { useFormats, usePorts } from '../shared/device';
 import { useDiary, useSnapshot } from '../shared/diary';
 import type { ScreenProps } from '../shared/navigation';

@@ -9,7 +9,7 @@ import type { ImportRecord } from '@/domain/imports/schema';
 import type { Source } from '@/domain/imports/source';
 import { Refusal } from '@/domain/refusal';
 import type { Files } from '@/ports/files';
-import { useLongJob } from '../backup/useLongJob';
+import { useLongJob } from '../shared/useLongJob';
 import { usePorts } from '../shared/device';
 import { useDiary } from '../shared/diary';
 

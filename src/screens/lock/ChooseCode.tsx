@@ -11,7 +11,7 @@ import { Emblem } from './Emblem';
 import { NewPassphrase } from './NewPassphrase';
 import { PadMessage } from './PadMessage';
 import { PasscodePad } from './PasscodePad';
-import { useAttempt } from './useAttempt';
+import { useAttempt } from '../shared/useAttempt';
 
 interface Props {
   onChosen: (code: Code) => void | Promise<void>;

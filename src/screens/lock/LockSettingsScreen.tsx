@@ -64,24 +64,30 @@ export function LockSettingsScreen({ navigation }: ScreenProps<'LockSettings'>) 
   }
 
   return (
-    <Screen title="Lock" onBack={() => navigation.goBack()}>
+    <Screen
+      title="Lock"
+      onBack={() => navigation.goBack()}
+      footer={
+        lock ? (
+          <Button label="Lock now" onPress={() => vault.lockNow()} />
+        ) : (
+          <Button label="Set a passcode" onPress={() => setStep('choose')} />
+        )
+      }
+    >
       <Card>
         {lock ? (
           <EmptyState
             icon={LockKeyhole}
             title="The lock is on"
             message={`The app asks for your ${lock.kind} ${WHEN}.`}
-          >
-            <Button label="Lock now" onPress={() => vault.lockNow()} />
-          </EmptyState>
+          />
         ) : (
           <EmptyState
             icon={LockKeyholeOpen}
             title="The lock is off"
             message={`Your diary is encrypted, but anyone who uses this device can open it. With a passcode, the app locks ${WHEN}.`}
-          >
-            <Button label="Set a passcode" onPress={() => setStep('choose')} />
-          </EmptyState>
+          />
         )}
       </Card>
       {lock && (

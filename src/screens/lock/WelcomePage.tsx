@@ -14,7 +14,7 @@ import { Emblem } from './Emblem';
 import { HelpButton } from './HelpButton';
 import type { Opens } from './pages';
 import { HERE } from './place';
-import { useAttempt } from './useAttempt';
+import { useAttempt } from '../shared/useAttempt';
 import { useVault } from './vaultContext';
 
 export function WelcomePage({ open }: Opens) {
@@ -26,15 +26,15 @@ export function WelcomePage({ open }: Opens) {
         <Emblem
           icon={NotebookPen}
           title="A diary that stays yours"
-          message="Your moods, visits and medications in one private place."
+          message="Moods, visits and medications in one place"
         />
         <Card gap="md">
           <IconLine icon={ShieldCheck}>What you write is encrypted and kept {HERE}.</IconLine>
           <IconLine icon={CloudOff}>
-            There is no account. Your entries leave only when you share them or make a backup.
+            There is no account. Entries leave only when you share or back them up.
           </IconLine>
           <IconLine icon={LockKeyhole}>
-            A passcode keeps out anyone else who uses this device. You can also add one later.
+            A passcode keeps other people out. You can add one now or later.
           </IconLine>
         </Card>
         {!!failure && <Banner urgent message={failure} />}

@@ -55,7 +55,8 @@ describe('backing up', () => {
         const second = await install();
         await restoreInto(second, await backUpFrom(await installWith({ contents, photos })));
         expect(await nextLaunch(second.device)).toEqual(contents);
-        for (const [id, jpeg] of photos) expect(await diaryIn(second.vault).photo(id)).toEqual(jpeg);
+        for (const [id, jpeg] of photos)
+          expect(await diaryIn(second.vault).photo(id)).toEqual(jpeg);
       }),
       { seed: 2027, numRuns: 30 },
     ));
@@ -128,7 +129,7 @@ describe('backing up', () => {
 });
 
 describe('restoring', () => {
-  const incoming = withPhotos(checkIns(90), 2);
+  const incoming = withPhotos(checkIns(90), 7);
   const incomingFile = () => backupOf(incoming.contents, incoming);
 
   async function withoutKey() {
@@ -150,7 +151,8 @@ describe('restoring', () => {
         (subject) => restoreInto(subject, file),
         async (subject, { resolved }) => {
           const found = await nextLaunch(subject.device);
-          if (fault === 'fill' || resolved) expect(found).toEqual(resolved ? incoming.contents : old);
+          if (fault === 'fill' || resolved)
+            expect(found).toEqual(resolved ? incoming.contents : old);
           else expect([old, incoming.contents]).toContainEqual(found);
           if ('is' in found) return;
           expect(areasOf(subject).size).toBe(1);

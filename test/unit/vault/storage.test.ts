@@ -39,7 +39,10 @@ describe('sealed rows', () => {
   it('are wiped from the file once removed', async () => {
     const { device, diary } = await openDiary();
     await diary.write((tx) => tx.setPhoto('p', new Uint8Array(20_000)));
-    const piece = device.database.rows().find(({ body }) => body.length > 20_000)!.body.slice(-32);
+    const piece = device.database
+      .rows()
+      .find(({ body }) => body.length > 20_000)!
+      .body.slice(-32);
     expect(device.database.bytes().includes(Buffer.from(piece))).toBe(true);
     await diary.write((tx) => tx.setPhoto('p', null));
     expect(device.database.bytes().includes(Buffer.from(piece))).toBe(false);
@@ -192,7 +195,10 @@ describe('the lobby', () => {
       lobbyOf(device.ports).update<string[]>('reminderInbox', (taps = []) => [...taps, tap]);
     await Promise.all([add('first tap'), add('second tap')]);
 
-    expect(await new Lobby(device.ports).read('reminderInbox')).toEqual(['first tap', 'second tap']);
+    expect(await new Lobby(device.ports).read('reminderInbox')).toEqual([
+      'first tap',
+      'second tap',
+    ]);
     expect(device.database.bytes().toString('latin1')).not.toMatch(/first tap|reminder/);
   });
 

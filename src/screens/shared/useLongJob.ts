@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { OnStep } from '@/diary/backup/backupFile';
-import { useAttempt } from '../lock/useAttempt';
-import { usePorts } from '../shared/device';
+import { useAttempt } from './useAttempt';
+import { usePorts } from './device';
 
 class Cancelled extends Error {}
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { reasonFor } from '../shared/useWrite';
+import { reasonFor } from './useWrite';
 
 /** Runs one job at a time, and keeps the reason if it fails. */
 export function useAttempt() {
