@@ -51,7 +51,12 @@ const rules = [
   {
     name: 'nothing-from-node-or-dev-packages',
     from: {},
-    to: { dependencyTypes: ['core', 'npm-dev'], dependencyTypesNot: ['type-only'] },
+    // "buffer" is also a package, which the bundler picks.
+    to: {
+      dependencyTypes: ['core', 'npm-dev'],
+      dependencyTypesNot: ['type-only'],
+      pathNot: '^buffer$',
+    },
   },
   {
     name: 'no-cycles',

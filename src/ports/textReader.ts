@@ -1,6 +1,6 @@
 import type { RecognisedText } from '@/domain/prescriptions/recognised';
 
-export interface ReadingOptions {
+interface ReadingOptions {
   signal?: AbortSignal;
   /** From 0 to 1. */
   onProgress?: (done: number) => void;

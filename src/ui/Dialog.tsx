@@ -1,11 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import {
-  
-  useEffect,
-  useLayoutEffect,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import {
   AppState,
   Keyboard,
@@ -23,8 +17,6 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles, spacing, useIsWide } from './theme';
-
-
 
 interface Props {
   title: string;

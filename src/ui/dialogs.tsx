@@ -113,17 +113,13 @@ function queueInto(update: (change: (queue: ReactNode[]) => ReactNode[]) => void
 
 const DialogsContext = createContext<Dialogs | null>(null);
 
-
-
 export function DialogProvider({ children }: { children: ReactNode }) {
   const [queue, setQueue] = useState<ReactNode[]>([]);
   const [dialogs] = useState(() => dialogsFor(queueInto(setQueue)));
   return (
     <DialogsContext value={dialogs}>
-      
-        {children}
-        {queue[0]}
-      
+      {children}
+      {queue[0]}
     </DialogsContext>
   );
 }

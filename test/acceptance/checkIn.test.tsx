@@ -48,7 +48,8 @@ it('check 2: a saved check-in shows on Today and on Mood', async () => {
   expect(await stored()).toStrictEqual([{ day: TODAY, score: 7, note: 'ok day', updatedAt }]);
 
   await openTab('Mood');
-  GRAPH;
+  const name = /^Mood graph\..* 1 of \d+ days logged\. Mean mood 7\.0 of 10, lowest 7, highest 7/;
+  expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
 });
 
 it('check 3: a second check-in asks before it replaces the first', async () => {

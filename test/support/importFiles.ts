@@ -81,20 +81,3 @@ export const tenYearsOfMoods = () =>
         `${day},,,8:05 AM,meh,"work","","Café first, then the long way to the station"`,
       ]),
   );
-
-/** Four medications twice a day. */
-export const tenYearsOfDoses = () =>
-  lines(
-    MEDTIMER_HEADER,
-    tenYears()
-      .flatMap((day) => {
-        const written = day.split('-').reverse().join('/');
-        return ['08:00', '20:00'].flatMap((time) =>
-          ['Sertraline', 'Lithium', 'Quetiapine', 'Propranolol'].map(
-            (name) =>
-              `${written} ${time};${name};50 mg;${written} ${time};;0:00;;${day}T${time}:00Z;${day}T${time}:30Z`,
-          ),
-        );
-      })
-      .join('\n'),
-  );

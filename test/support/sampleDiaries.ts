@@ -6,7 +6,6 @@ import type { Questionnaire } from '@/domain/questionnaires/schema';
 import type { DiaryContents } from '@/domain/records';
 import { addDays, type Day, type DayRange, eachDay, lastDays } from '@/domain/time/days';
 import { visitOn } from './visits';
-import type { Visit } from '@/domain/visits/schema';
 
 /** The samples end on this day. */
 export const TODAY = '2027-04-15';

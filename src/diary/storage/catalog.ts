@@ -43,7 +43,7 @@ const nameIn = (row: Uint8Array) => decoder.decode(row.subarray(0, row.indexOf(N
 const bodyIn = (row: Uint8Array) => row.subarray(row.indexOf(NEWLINE) + 1);
 
 /** Damaged rows whose name went with a damaged index. */
-export const NAMELESS: RowName = 'unknown/';
+const NAMELESS: RowName = 'unknown/';
 
 async function rebuildIndex(rows: SealedRows, damagedIndexes: RowId[]): Promise<Index> {
   const ids = (await rows.ids()).filter((id) => !damagedIndexes.includes(id));

@@ -7,7 +7,7 @@ import { eachPaced, type Pace } from './pace';
 import type { ImportedCheckIn, Question, Replies, Unusable } from './reading';
 
 /** One row of a file, before anything is settled that takes the whole file to know. */
-export interface DatedEntry {
+interface DatedEntry {
   row: number;
   date: WrittenDate;
 }

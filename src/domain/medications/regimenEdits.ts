@@ -25,7 +25,7 @@ export interface Rewrite {
 }
 
 /** Later steps keep their doses, a pause or an end stays, and all of them follow the new times. */
-export function changeAt(
+function changeAt(
   versions: Versions,
   moment: Moment,
   typed: TypedRegimen,
@@ -47,7 +47,7 @@ export function changeAt(
 }
 
 /** A step from the start of a day that is still ahead. */
-export function planStep(versions: Versions, day: Day, typed: TypedRegimen, note?: ChangeNote) {
+function planStep(versions: Versions, day: Day, typed: TypedRegimen, note?: ChangeNote) {
   if (startOf(day) < versions[0].from) throw new Refusal('That day is before the start date.');
   if (versionAt({ versions }, startOf(day)).state === 'stopped') {
     throw new Refusal('That day is after the end date. Change the end date first.');

@@ -22,7 +22,7 @@ const A_SUNDAY = '2023-01-01';
 export const unitsText = (unit: Unit) => PLURALS[unit];
 
 /** "1 tablet", "0.5 tablets", "5 ml". */
-export const amountText = (amount: number, unit: Unit, formats: Formats) =>
+const amountText = (amount: number, unit: Unit, formats: Formats) =>
   `${formats.number(amount)} ${amount === 1 ? unit : PLURALS[unit]}`;
 
 /** "100 mg · 1 tablet", for a dose or an answer. */

@@ -1,7 +1,7 @@
 import { joinLines, type Frame, type RecognisedLine, type RecognisedText } from './recognised';
 
 /** Stands between the cells of a row. */
-export const CELL_BREAK = '\t';
+const CELL_BREAK = '\t';
 
 type PlacedLine = RecognisedLine & { frame: Frame };
 

@@ -6,7 +6,7 @@ import { moodOf, sleepOf, type Spread, within } from './mood';
 
 export const WEEKS_EACH_SIDE = 4;
 /** A mean of fewer days says more about chance than about the person. */
-export const FEWEST_DAYS = 7;
+const FEWEST_DAYS = 7;
 
 interface Sides<Value> {
   before: Value;

@@ -39,7 +39,7 @@ export function visitToRecord(visits: readonly Visit[], now: Now): Visit | undef
 }
 
 /** "St. Mary's" and "st mary’s" are one clinic. */
-export const labelKey = (label: string) => fold(label).replace(/[\s.,]/g, '');
+const labelKey = (label: string) => fold(label).replace(/[\s.,]/g, '');
 
 export const haveSameLabel = (a: Visit, b: Visit) =>
   a.label === b.label || labelKey(a.label) === labelKey(b.label);

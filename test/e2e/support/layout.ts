@@ -14,7 +14,7 @@ export async function expectSoundLayout(page: Page): Promise<void> {
 }
 
 /** Looks at the top dialog if there is one, and otherwise at the screen, scrolling as a person can. */
-export const layoutFaults = (page: Page): Promise<string[]> => page.evaluate(findFaults);
+const layoutFaults = (page: Page): Promise<string[]> => page.evaluate(findFaults);
 
 // Runs in the page, so it can use nothing from outside itself.
 function findFaults(): string[] {

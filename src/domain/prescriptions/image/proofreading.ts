@@ -92,7 +92,6 @@ export function proofreader(page: Grey, engine: Engine) {
       credible.includes(best) &&
       credible.every((reading) => agreeing.includes(reading)) &&
       agreeing.length >= (confident ? 2 : readings.length);
-    if (process.env.DBG && (!sure || /^25mg/.test(best.text)) && /mg/i.test(neighbours.map(w=>w.text).join())) console.error(readings.map(r=>`${r.text}<${r.confidence}>`).join(" ; "), counts); // DBG
     return { ...best, sure };
   }
 

@@ -5,9 +5,7 @@ export const wordSet = (words: string) => new Set(words.split(/\s+/));
 export const wordsOf = (text: string) => text.toLowerCase().match(/\p{L}+/gu) ?? [];
 
 /** Forms that are counted out one by one. */
-export const SOLID_FORMS = wordSet(
-  'tab tabs tablet tablets cap caps capsule capsules caplet caplets',
-);
+const SOLID_FORMS = wordSet('tab tabs tablet tablets cap caps capsule capsules caplet caplets');
 
 export const FORMS = new Set([
   ...SOLID_FORMS,
