@@ -39,13 +39,13 @@ async function openJson(json: unknown, zone: string, pace: Pace): Promise<Source
 }
 
 async function openTable(text: string, header: Header, pace: Pace): Promise<Source> {
-  const { format, headings, dialect } = header;
+  const { format, headings, width, dialect } = header;
   const repeatsHeadings = ({ cells }: Row) =>
     headings.every((heading, place) => heading === asHeading(cells[place] ?? ''));
   const below = await readRows(text.slice(header.end), dialect, header.row, stage(pace, 0, 0.3));
   const rows = below.filter((row) => !repeatsHeadings(row));
   const endsWithLineBreak = /[\r\n]/.test(text.slice(-1));
-  const read = format.readerFor({ ...dialect, headings, rows, endsWithLineBreak });
+  const read = format.readerFor({ ...dialect, headings, width, rows, endsWithLineBreak });
   return sourceOf(format, rows, read, stage(pace, 0.3, 1));
 }
 

@@ -72,6 +72,12 @@ describe('MedTimer', () => {
     });
   });
 
+  it('does not take half a row for a skipped dose', async () => {
+    const file = lines('Time;Name;Dosage;Taken', '13/05/24 08:00;Ir', '14/05/24 08:00;Iron;1');
+    expect(await dosesOf(file)).toEqual(['2024-05-14 08:00 Iron skipped']);
+    expect(await unusableIn(file)).toEqual(['Row 2: it is not clear if the dose was taken']);
+  });
+
   it('does not take slipped cells for a taken dose', async () => {
     const file = lines(
       'Time;Name;Dosage;Taken',

@@ -64,6 +64,7 @@ describe('Daylio', () => {
     ['<ul><li>post</li><li><i>call</i></li></ul>then rest', 'post\ncall\nthen rest'],
     ['one<br><br/>two', 'one\n\ntwo'],
     ['slept <5 h, a <b and c> d, <sigh>', 'slept <5 h, a <b and c> d, <sigh>'],
+    ["said<blockquote><a href='x'>rest</a></blockquote>it&apos;s so", "said\nrest\nit's so"],
     ['tea&nbsp;&amp; &lt;b&gt;', 'tea & <b>'],
   ])('reads the note %s', async (html, text) => {
     const file = lines(DAYLIO_HEADER, `2026-05-19,,,20:00,good,,,"${html}"`);

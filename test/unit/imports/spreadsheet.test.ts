@@ -21,6 +21,11 @@ it.each([
   ['Fecha\tÁnimo\tNotas', '2026-03-04\t7\tok'],
   ['Jour;Humeur [sur 10];Commentaire', '2026-03-04;7/10;ok'],
   ['Day,Date,Mood,Score,Note', 'Wed,2026-03-04,cheerful,7,ok'],
+  ['Date,Mood 1–10,Kommentar', '2026-03-04,7,ok'],
+  ['Fecha;Estado de ánimo /10;Comentarios', '2026-03-04;7;ok'],
+  ['"Date\n(ISO)","Mood\r\nrating",Note', '2026-03-04,7,ok'],
+  ['Day, mood, weather\n;;\nNote;Mood;Date', 'ok;7;2026-03-04'],
+  ['Date,Mood,Note,,', '2026-03-04,7,ok,,Average'],
   ['Date, Mood, Note', '2026-03-04, ７, "ok"'],
 ])('finds the columns of %s', async (header, row) => {
   expect(await checkInsIn(lines(header, row))).toEqual([['2026-03-04', 7, 'ok']]);
@@ -59,6 +64,11 @@ describe('dates', () => {
     ['21h05', '21:05'],
     ['21.05 Uhr', '21:05'],
     ['12:00 AM', '00:00'],
+    ['2026. 5. 3. 오후 9:05', '21:05'],
+    ['2026/5/3 晚上9:05', '21:05'],
+    ['午前12:30', '00:30'],
+    ['3/5/26 9:05\u202fμ.μ.', '21:05'],
+    ['3.05.2026 ÖS 9:05', '21:05'],
   ])('reads the time %s', (written, time) => expect(timeOfDayAt(readTime(written)!)).toBe(time));
 
   it('lets the last row settle the order for the whole file', async () => {

@@ -14,10 +14,23 @@ const TIMES = [
   new RegExp(String.raw`(?:^|\s)(\d\d?)()()${HALF}$`),
 ];
 
+/** AM and PM on phones set to Chinese, Japanese, Korean, Greek or Turkish. */
+const OTHER_HALVES = Object.entries({
+  am: String.raw`上午|凌晨|清晨|早上|午前|오전|π\.μ\.|\bÖÖ\b`,
+  pm: String.raw`下午|中午|傍晚|晚上|午後|오후|μ\.μ\.|\bÖS\b`,
+}).map(([half, words]) => {
+  const [word, time] = [`(?:${fold(words)})`, String.raw`(\d\d?:\d\d(?::\d\d)?)`];
+  return { half, pattern: new RegExp(`${word} ?${time}|${time} ?${word}`) };
+});
+
+const withEnglishHalf = (text: string) =>
+  OTHER_HALVES.reduce((soFar, { half, pattern }) => soFar.replace(pattern, ` $1$2 ${half}`), text);
+
 export const twoDigits = (part: number) => String(part).padStart(2, '0');
 
 /** Takes the time of day out of folded text. */
-export function splitTime(text: string): { seconds: number | undefined; rest: string } {
+export function splitTime(folded: string): { seconds: number | undefined; rest: string } {
+  const text = withEnglishHalf(folded);
   for (const pattern of TIMES) {
     const match = pattern.exec(text);
     if (!match) continue;

@@ -3,6 +3,8 @@ import type { Row } from './rows';
 
 export interface Table {
   headings: readonly string[];
+  /** The cells in the row of headings, empty ones included. */
+  width: number;
   delimiter: string;
   rows: readonly Row[];
   endsWithLineBreak: boolean;
@@ -31,8 +33,10 @@ export const withoutQuotes = (text: string) =>
 export const cellAt = ({ cells }: Row, place: number) => tidy(cells[place] ?? '');
 
 /** In the last column, text runs on over separators that were typed without quoting. */
-export function textAt({ headings, delimiter }: Table, row: Row, place: number): string {
-  if (place < headings.length - 1) return cellAt(row, place);
+export function textAt({ headings, width, delimiter }: Table, row: Row, place: number): string {
+  // Cells under an empty heading are something else, such as an average beside the table.
+  const runsOn = row.cells.length > width || row.cells[place + 1]?.startsWith(' ');
+  if (place < headings.length - 1 || !runsOn) return cellAt(row, place);
   const last = row.cells.findLastIndex((cell) => cell.trim() !== '');
   return tidy(row.cells.slice(place, last + 1).join(delimiter));
 }

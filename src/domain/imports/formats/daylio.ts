@@ -1,3 +1,4 @@
+import { unescape } from 'html-escaper';
 import { descending } from '../../order';
 import { Refusal } from '../../refusal';
 import { isCertain, isReadable, readDate, type WrittenDate } from '../cells/dates';
@@ -17,24 +18,22 @@ const DEFAULT_MOODS = [
 const MAX_MOOD_NAMES = 200;
 
 const tags = (names: string) =>
-  new RegExp(String.raw`</?(?:${names})(?: [\w-]+="[^"<>]*")* ?/?>`, 'gi');
+  new RegExp(String.raw`</?(?:${names})(?: [\w-]+=(?:"[^"<>]*"|'[^'<>]*'))* ?/?>`, 'gi');
 const FORMATTING = tags('b|i|u|s|em|strong|strike|del|span|font|a');
 const LINE_BREAK = tags('br');
-const BLOCK_EDGES = new RegExp(`(?:${tags('li|ul|ol|p|div|h[1-6]').source}\n?){1,9}`, 'gi');
-const ENTITIES = {
-  '&nbsp;': ' ',
-  '&lt;': '<',
-  '&gt;': '>',
-  '&quot;': '"',
-  '&#39;': "'",
-  '&amp;': '&',
-};
+const BLOCK_EDGES = new RegExp(
+  `(?:${tags('li|ul|ol|p|div|blockquote|h[1-6]').source}\n?){1,9}`,
+  'gi',
+);
 
 /** Only the editor's own tags go, so that "<3" and "sleep <5 h" stay. */
 const withoutHtml = (note: string) =>
-  Object.entries(ENTITIES).reduce(
-    (text, [entity, character]) => text.replaceAll(entity, character),
-    note.replace(FORMATTING, '').replace(BLOCK_EDGES, '\n').replace(LINE_BREAK, '\n'),
+  unescape(
+    note
+      .replace(FORMATTING, '')
+      .replace(BLOCK_EDGES, '\n')
+      .replace(LINE_BREAK, '\n')
+      .replaceAll('&nbsp;', ' '),
   );
 
 /** `shown` is the day and month as Daylio displays them. The oldest exports have no `full` date. */

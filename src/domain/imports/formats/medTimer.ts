@@ -67,7 +67,7 @@ function readDose(row: Row, layout: Layout, delimiter: string): Entry {
   const { written } = taken;
   // Anything else there means that the cells have slipped, as after a semicolon in a name.
   const isClear = /^x?$/i.test(written) || isReadable(taken) || taken.seconds !== undefined;
-  if (!isClear)
+  if (!isClear || row.cells.length < layout.taken)
     return { row: row.number, reason: 'it is not clear if the dose was taken', written };
 
   const note = row.cells.slice(NOTES, Math.max(0, layout.dueUtc + shift)).join(delimiter);

@@ -8,7 +8,16 @@ import type { TableFormat } from '../source';
 
 // Folded, and the likeliest first: beside "Date", "Day" is usually the weekday.
 const DATE = ['date', 'datum', 'fecha', 'day', 'jour'];
-const MOOD = ['mood score', 'mood', 'stimmung', 'humeur', 'animo', 'score'];
+const MOOD = [
+  'mood score',
+  'mood rating',
+  'mood',
+  'stimmung',
+  'humeur',
+  'animo',
+  'estado de animo',
+  'score',
+];
 const NOTE = [
   'note',
   'notes',
@@ -16,18 +25,22 @@ const NOTE = [
   'comments',
   'notiz',
   'notizen',
+  'kommentar',
+  'kommentare',
   'nota',
   'notas',
+  'comentario',
+  'comentarios',
   'commentaire',
   'commentaires',
 ];
 const TIME = ['time', 'uhrzeit', 'hora', 'heure'];
 const ROWS_SAMPLED = 200;
 
-/** "Mood_Score (1-10):" is "mood score". */
+/** "Mood_Score (1-10):" and "Mood score /10" are "mood score". */
 const wordsOf = (heading: string) =>
   heading
-    .replace(/[([].*/, '')
+    .replace(/[([{].*|(?:\b[01] ?(?:-|to)|\/|out of) ?\d+:?$/, '')
     .replace(/[\s_:*#-]+/g, ' ')
     .trim();
 
