@@ -29,21 +29,25 @@ describe('the code', () => {
     expect(await nextLaunch(device, '135791')).toEqual({ is: 'locked' });
   });
 
-  it.each([
-    ['turned on', undefined, '246801'],
-    ['changed', CODE, '246801'],
-    ['turned off', CODE, undefined],
-  ])('still opens all 100 check-ins when power is cut as it is %s', (_, before, after) =>
-    atEachWrite(
-      'cutPowerAfter',
-      () => diaryWith(checkIns(100), before),
-      ({ vault }) => vault.setCode(after ? passcode(after) : null),
-      async ({ device }, { resolved }) => {
-        const codes = (resolved ? [after] : [before, after]).filter((code) => code !== undefined);
-        expect(await nextLaunch(device, ...codes)).toEqual(checkIns(100));
-      },
-    ),
-  );
+  describe.each(['cutPowerAfter', 'fill'] as const)('with a fault at each write (%s)', (fault) => {
+    it.each([
+      ['turned on', undefined, '246801'],
+      ['changed', CODE, '246801'],
+      ['turned off', CODE, undefined],
+    ])('still opens all 100 check-ins as it is %s', (_, before, after) =>
+      atEachWrite(
+        fault,
+        () => diaryWith(checkIns(100), before),
+        ({ vault }) => vault.setCode(after ? passcode(after) : null),
+        async ({ device }, { resolved }) => {
+          // A failure that the person was told of must leave the old code in force.
+          const possible = resolved ? [after] : fault === 'fill' ? [before] : [before, after];
+          const codes = possible.filter((code) => code !== undefined);
+          expect(await nextLaunch(device, ...codes)).toEqual(checkIns(100));
+        },
+      ),
+    );
+  });
 
   it('no longer opens the diary once changed', async () => {
     const { device, vault } = await diaryWith(checkIns(1), CODE);
