@@ -44,12 +44,12 @@ async function sourceAt(path: string): Promise<BackupSource> {
 async function unpack(file: BackupSource, key: BackupKey, folder: string) {
   const parts: Partial<DiaryContents>[] = [];
   await mkdir(join(folder, 'photos'));
-  const { createdAt } = await readBackup(webcrypto, file, key, {
+  const about = await readBackup(webcrypto, file, key, {
     part: (part) => parts.push(part),
     // An id comes from the file, so it must not be able to name a path.
     photo: (id, jpeg) => writeFile(join(folder, 'photos', `${encodeURIComponent(id)}.jpg`), jpeg),
   });
-  const diary = { createdAt, ...joinParts(parts) };
+  const diary = { ...about, ...joinParts(parts) };
   await writeFile(join(folder, 'diary.json'), `${JSON.stringify(diary, null, 2)}\n`);
 }
 

@@ -4,7 +4,7 @@ import { type DiaryContents, ENTRY_KINDS, RECORD_KINDS } from '@/domain/records'
 import type { EpochMs } from '@/domain/time/wallClock';
 import { z } from '@/domain/zod';
 import type { CryptoProvider } from '@/ports/crypto';
-import { toJsonBytes } from '../storage/catalog';
+import { type RowName, toJsonBytes } from '../storage/catalog';
 import { inBatches } from '../vault/table';
 import { type BackupSink, type BackupSource, chunkReader, chunkWriter, parseOr } from './envelope';
 import type { BackupKey } from './state';
@@ -19,6 +19,7 @@ const manifestSchema = z.object({
   createdAt: z.number().min(0).max(Date.UTC(9999, 0)),
   parts: z.int().min(0),
   photos: z.array(id),
+  unreadable: z.array(z.string().regex(new RegExp(`^(${ENTRY_KINDS.join('|')})/\\d{4}-\\d\\d$`))),
 });
 
 const partSchema = contentsSchema.partial().strict();
@@ -26,6 +27,8 @@ const partSchema = contentsSchema.partial().strict();
 interface Belongings {
   createdAt: EpochMs;
   contents: DiaryContents;
+  /** Months that the diary could not read whole. */
+  unreadable?: readonly RowName[];
   /** Asked for each prescription in turn. Null when it has no readable photo. */
   photo: (id: string) => Promise<Uint8Array | null>;
 }
@@ -34,7 +37,7 @@ export async function writeBackup(
   crypto: CryptoProvider,
   file: BackupSink,
   key: BackupKey,
-  { createdAt, contents, photo }: Belongings,
+  { createdAt, contents, unreadable = [], photo }: Belongings,
   onStep?: OnStep,
 ) {
   const parts = [
@@ -45,7 +48,7 @@ export async function writeBackup(
   ];
   const photos = contents.prescriptions.map((prescription) => prescription.id);
   const chunks = [
-    () => toJsonBytes({ createdAt, parts: parts.length, photos }),
+    () => toJsonBytes({ createdAt, parts: parts.length, photos, unreadable }),
     ...parts.map((part) => () => toJsonBytes(part)),
     ...photos.map((photoId) => () => photo(photoId)),
   ];
@@ -70,12 +73,12 @@ export async function readBackup(
   key: BackupKey,
   receiver: Receiver,
   onStep?: OnStep,
-): Promise<{ createdAt: EpochMs }> {
+): Promise<{ createdAt: EpochMs; unreadable: RowName[] }> {
   const reader = await chunkReader(crypto, file, key);
   const next = async <Value>(schema: z.ZodType<Value>) =>
     parseOr('unusable', schema, new TextDecoder().decode(await reader.read()));
 
-  const { createdAt, parts, photos } = await next(manifestSchema);
+  const { createdAt, parts, photos, unreadable } = await next(manifestSchema);
   let done = 0;
   const step = () => {
     done++;
@@ -92,7 +95,7 @@ export async function readBackup(
     await step();
   }
   reader.finish();
-  return { createdAt };
+  return { createdAt, unreadable };
 }
 
 /** For a computer, which has the memory to hold every part at once. */

@@ -2,8 +2,8 @@ import { Refusal } from '@/domain/refusal';
 import type { EpochMs } from '@/domain/time/wallClock';
 import type { CryptoProvider } from '@/ports/crypto';
 import type { Files, OutgoingFile } from '@/ports/files';
-import { addContents, readContents } from '../storage/contents';
-import { DiaryClosedError } from '../storage/Diary';
+import { addContents, readContents, unreadableMonths } from '../storage/contents';
+import { type Diary, DiaryClosedError } from '../storage/Diary';
 import type { Vault } from '../vault/Vault';
 import { type OnStep, readBackup, writeBackup } from './backupFile';
 import type { BackupSource } from './envelope';
@@ -48,6 +48,23 @@ interface Outlet {
   handOver: (file: OutgoingFile) => Promise<boolean>;
 }
 
+/** Apart from `backUp`, so that nothing decrypted is held while that waits behind the lock. */
+async function writeDiary(
+  crypto: CryptoProvider,
+  file: OutgoingFile,
+  key: BackupKey,
+  diary: Diary,
+  onStep: OnStep,
+) {
+  const belongings = {
+    createdAt: diary.now().at,
+    contents: await readContents(diary),
+    unreadable: unreadableMonths(diary),
+    photo: (id: string) => diary.photo(id),
+  };
+  await writeBackup(crypto, file, key, belongings, onStep);
+}
+
 /** Writes the file, reads it back, and only then hands it over. False when the person backed out. */
 export async function backUp(
   vault: Vault,
@@ -58,12 +75,10 @@ export async function backUp(
   const { stage } = vault.state;
   if (stage.is !== 'open') throw new DiaryClosedError();
   const { diary } = stage;
-  const { at: createdAt, day } = diary.now();
-  const contents = await readContents(diary);
+  const { at: lastAt, day } = diary.now();
   const file = await files.create(`diary-${day}.diarybackup`, 'application/octet-stream');
   try {
-    const belongings = { createdAt, contents, photo: (id: string) => diary.photo(id) };
-    await writeBackup(crypto, file, key, belongings, (done) => onStep?.(done / 2));
+    await writeDiary(crypto, file, key, diary, (done) => onStep?.(done / 2));
     await checkBackup(crypto, file, key, (done) => onStep?.((1 + done) / 2));
     if (!(await handOver(file))) return false;
   } catch (error) {
@@ -79,9 +94,7 @@ export async function backUp(
   const reopened = await whenOpen(vault);
   if (reopened.id === stage.id) {
     // The file is safe by now. If its date cannot be stored, the next nudge only comes early.
-    await reopened.diary
-      .write((tx) => noteBackup(tx, { lastAt: createdAt }))
-      .catch(() => undefined);
+    await reopened.diary.write((tx) => noteBackup(tx, { lastAt })).catch(() => undefined);
   }
   return true;
 }
@@ -107,7 +120,7 @@ export function restore(
     const photos: [id: string, jpeg: Uint8Array][] = [];
     const storePhotos = () =>
       diary.write((tx) => photos.splice(0).forEach((photo) => tx.setPhoto(...photo)));
-    const { createdAt } = await readBackup(
+    const { createdAt, unreadable } = await readBackup(
       crypto,
       file,
       key,
@@ -121,6 +134,7 @@ export function restore(
       onStep,
     );
     await storePhotos();
+    await diary.markUnreadable(unreadable);
     await diary.write((tx) => noteBackup(tx, { key, lastAt: createdAt }));
   });
 }

@@ -18,7 +18,7 @@ export type BackupSource = Pick<ReadableFile, 'size' | 'read'>;
 export type BackupSink = Pick<OutgoingFile, 'append'>;
 
 const headerSchema = z.object({
-  format: z.literal(FORMAT),
+  format: z.int().min(1).max(FORMAT),
   id: z.string().min(1),
   secret: z.enum(['recoveryCode', 'passphrase']),
   stretching: z.object({

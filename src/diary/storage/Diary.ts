@@ -88,7 +88,23 @@ export class Diary {
   /** Null when it is absent or does not open. Photos are never kept in memory. */
   photo(id: string): Promise<Uint8Array | null> {
     const name = rowName('photos', id);
-    return this.inTurn(async () => (await this.state.catalog.read([name])).get(name)?.body ?? null);
+    return this.inTurn(async () => {
+      const { state } = this;
+      const row = (await state.catalog.read([name])).get(name);
+      if (row?.damaged && !state.snapshot.damaged.includes(name)) {
+        state.snapshot = withRows(state.snapshot, new Map(), [name]);
+        this.announce('read');
+      }
+      return row?.body ?? null;
+    });
+  }
+
+  /** For months that a backup could not read. Left blank, their doses would pass for missed. */
+  markUnreadable(names: readonly RowName[]): Promise<void> {
+    return this.inTurn(async () => {
+      if (names.length > 0) await this.state.catalog.markDamaged(names);
+      await this.openRows(names);
+    });
   }
 
   /** Resolves once the change is committed. If it rejects, nothing has changed. */

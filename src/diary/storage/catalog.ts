@@ -126,8 +126,16 @@ export class Catalog {
         moved.set(name, ids.slice(0, -1));
       }
     }
-    if (put.size + remove.length === 0) return;
+    if (put.size + remove.length > 0) await this.store(put, remove, moved);
+  }
 
+  /** Gives each name a first row that is not there, so that it reads as damaged from now on. */
+  markDamaged(names: readonly RowName[]): Promise<void> {
+    const idsFor = (name: RowName) => [this.newId(), ...(this.index.get(name) ?? [])];
+    return this.store(new Map(), [], new Map(names.map((name) => [name, idsFor(name)])));
+  }
+
+  private async store(put: Map<RowId, Uint8Array>, remove: readonly RowId[], moved: Index) {
     let { index } = this;
     if (moved.size > 0 || !this.indexIsStored) {
       const entries = [...new Map([...index, ...moved])].filter(([, ids]) => ids.length > 0);

@@ -1,6 +1,7 @@
 import { type DiaryContents, ENTRY_KINDS, RECORD_KINDS, SETTING_NAMES } from '@/domain/records';
 import { ALL_DAYS } from '@/domain/time/days';
 import type { Diary } from './Diary';
+import { isEntryKind, splitName } from './layout';
 import type { Transaction } from './Transaction';
 
 /** Everything readable, as it stood at one moment. `snapshot.damaged` then names what is not. */
@@ -19,6 +20,10 @@ export async function readContents(diary: Diary): Promise<DiaryContents> {
     settings: { reminders: tx.setting('reminders'), safetyPlan: tx.setting('safetyPlan') },
   }));
 }
+
+/** The months that `readContents` could not read whole, as in `answers/2027-03`. */
+export const unreadableMonths = (diary: Diary) =>
+  diary.snapshot.damaged.filter((name) => isEntryKind(splitName(name).kind));
 
 /** Fills a new diary, in one part or several. */
 export async function addContents(tx: Transaction, contents: Partial<DiaryContents>) {

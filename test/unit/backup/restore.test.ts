@@ -1,46 +1,16 @@
 import fc from 'fast-check';
 import type { OnStep } from '@/diary/backup/backupFile';
-import { backUp, restore } from '@/diary/backup/backups';
+import { BackupRefusal } from '@/diary/backup/problems';
 import { backupAge } from '@/diary/backup/state';
 import { readContents } from '@/diary/storage/contents';
-import type { Vault } from '@/diary/vault/Vault';
+import { ALL_DAYS } from '@/domain/time/days';
 import { nowAt } from '@/domain/time/wallClock';
-import type { OutgoingFile } from '@/ports/files';
-import { fakeDevice } from '../../fakes/device';
-import { backupOf, contentsOf, quickBackupKey, sourceOf, withPhotos } from '../../support/backup';
+import { seededRandom } from '../../../bench/random';
+import { backupOf, contentsOf, withPhotos } from '../../support/backup';
 import { atEachWrite, damageRow, diaryIn, launchVault } from '../../support/diary';
 import { checkIns, diaryWith, nextLaunch } from '../../support/filledDiary';
+import { backUpFrom, install, type Install, installWith, restoreInto } from './installs';
 import { randomDiary } from './randomDiary';
-
-interface Install {
-  device: ReturnType<typeof fakeDevice>;
-  vault: Vault;
-}
-
-async function install(device = fakeDevice()): Promise<Install> {
-  return { device, vault: await launchVault(device) };
-}
-
-async function installWith({ contents, photos }: ReturnType<typeof withPhotos>) {
-  const opened = await diaryWith(contents);
-  await opened.diary.write((tx) => photos.forEach((jpeg, id) => tx.setPhoto(id, jpeg)));
-  return opened;
-}
-
-async function backUpFrom(
-  { device: { crypto, files }, vault }: Install,
-  onStep?: OnStep,
-  handOver = (file: OutgoingFile) => file.handOver(),
-) {
-  await backUp(vault, { crypto, files, handOver }, await quickBackupKey(), onStep);
-  return files.saved.at(-1)?.bytes ?? new Uint8Array();
-}
-
-async function restoreInto({ device, vault }: Install, bytes: Uint8Array, onStep?: OnStep) {
-  const backup = { file: sourceOf(bytes), key: await quickBackupKey() };
-  const lock = vault.state.stage.is === 'open' ? 'same' : null;
-  await restore(vault, device.crypto, backup, lock, onStep);
-}
 
 const lastBackup = ({ vault }: Install) => diaryIn(vault).snapshot.settings.backup?.lastAt;
 const areasOf = ({ device }: Install) => new Set(device.database.rows().map(({ area }) => area));
@@ -61,27 +31,36 @@ describe('backing up', () => {
       { seed: 2027, numRuns: 30 },
     ));
 
-  it('takes one photo at a time, and reports steady progress', async () => {
-    const first = await installWith(withPhotos(checkIns(1), 200));
-    const photo = jest.spyOn(first.diary, 'photo');
-    const steps: { done: number; photosRead: number }[] = [];
-    await backUpFrom(first, (done) => {
-      steps.push({ done, photosRead: photo.mock.calls.length });
-      photo.mockClear();
-    });
-    expect(Math.max(...steps.map((step) => step.photosRead))).toBe(1);
-    const gains = steps.map(({ done }, index) => done - (steps[index - 1]?.done ?? 0));
-    expect(gains.filter((gain) => gain <= 0 || gain > 0.01)).toEqual([]);
-    expect(steps.at(-1)?.done).toBe(1);
-  });
-
-  it('takes all that is readable from a damaged diary', async () => {
+  it('takes all that is readable from a damaged diary, and reports the rest', async () => {
     const { device } = await installWith(withPhotos(checkIns(32), 2));
-    await damageRow(device, 'checkIns/2027-01');
-    await damageRow(device, 'photos/prescription-0');
-    const { contents, photos } = await contentsOf(await backUpFrom(await install(device)));
+    const damaged = ['checkIns/2027-01', 'photos/prescription-0'];
+    for (const name of damaged) await damageRow(device, name);
+    const relaunched = await install(device);
+    const { contents, photos } = await contentsOf(await backUpFrom(relaunched));
     expect(contents.checkIns).toMatchObject([{ day: '2027-02-01' }]);
     expect([...photos.keys()]).toEqual(['prescription-1']);
+    expect(diaryIn(relaunched.vault).snapshot.damaged).toEqual(damaged);
+  });
+
+  it('brings unreadable months back as unreadable, not as empty', async () => {
+    const { device } = await diaryWith(checkIns(60));
+    const unreadable = ['2027-01', '2027-02'];
+    for (const month of unreadable) await damageRow(device, `checkIns/${month}`);
+    const writeOn = ({ vault }: Install, day: string) =>
+      diaryIn(vault).write((tx) =>
+        tx.addEntries('checkIns', [{ day, score: 5, note: '', updatedAt: 0 }]),
+      );
+
+    const [first, second] = [await install(device), await install()];
+    await writeOn(first, '2027-01-09');
+    await restoreInto(second, await backUpFrom(first));
+    await writeOn(second, '2027-02-09');
+    expect(
+      await diaryIn(await launchVault(second.device)).history('checkIns', ALL_DAYS),
+    ).toMatchObject({
+      entries: [{ day: '2027-01-09' }, { day: '2027-02-09' }, { day: '2027-03-01' }],
+      unreadable,
+    });
   });
 
   it.each([
@@ -172,6 +151,20 @@ describe('restoring', () => {
     await expect(restoreInto(subject, await incomingFile(), cancel)).rejects.toThrow('Stop');
     expect(subject.device.database.rows()).toEqual(rows);
     expect(await readContents(subject.diary)).toEqual(checkIns(1));
+  });
+
+  it('leaves no trace of a file that is damaged at any of 100 seeded places', async () => {
+    const subject = await diaryWith(checkIns(1));
+    const [rows, keys] = [subject.device.database.rows(), new Map(subject.device.keystore.items)];
+    const file = await incomingFile();
+    const { between } = seededRandom(2027);
+    for (let round = 0; round < 100; round++) {
+      const place = between(0, file.length - 1);
+      const damaged = file.map((byte, at) => (at === place ? byte ^ between(1, 255) : byte));
+      await expect(restoreInto(subject, damaged)).rejects.toThrow(BackupRefusal);
+      expect(subject.device.database.rows()).toEqual(rows);
+    }
+    expect(subject.device.keystore.items).toEqual(keys);
   });
 
   it('keeps the lock and the biometrics of the diary that it replaces', async () => {
