@@ -11,8 +11,14 @@ import { WelcomePage } from './WelcomePage';
 const BlockedPage = lazyScreen(async () => (await import('./BlockedPage')).BlockedPage);
 const SidePage = lazyScreen(async () => (await import('./SidePage')).SidePage);
 
+interface Props {
+  stage: Exclude<Stage, { is: 'open' | 'starting' }>;
+  /** Whether Unlock may ask for a face or a fingerprint by itself. */
+  mayPrompt: boolean;
+}
+
 /** All that can be seen while no diary is open. */
-export function Entrance({ stage }: { stage: Exclude<Stage, { is: 'open' | 'starting' }> }) {
+export function Entrance({ stage, mayPrompt }: Props) {
   // Undefined until a side page has been visited, so that coming back raises no second prompt.
   const [page, setPage] = useState<Page | null>();
 
@@ -36,7 +42,7 @@ export function Entrance({ stage }: { stage: Exclude<Stage, { is: 'open' | 'star
     case 'new':
       return <WelcomePage open={setPage} />;
     case 'locked':
-      return <UnlockPage open={setPage} promptAtOnce={page === undefined} />;
+      return <UnlockPage open={setPage} mayPrompt={mayPrompt && page === undefined} />;
     case 'blocked':
       return <BlockedPage obstacle={stage.by} open={setPage} />;
     case 'erasing':

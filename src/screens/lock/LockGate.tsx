@@ -34,6 +34,10 @@ export function LockGate({ children, onDiaryReplaced }: Props) {
 
   useEffect(() => void vault.closeRetired(), [vault, stage]);
 
+  // After "Lock now" a prompt would see the owner's face and unlock again, so it waits for a return.
+  const [hasJustArrived, setHasJustArrived] = useState(true);
+  if (hasJustArrived !== covered && (covered || stage.is === 'open')) setHasJustArrived(covered);
+
   const hasLock = lock !== null;
   useEffect(() => {
     // This fails while there is no window, so it is repeated each time the app is in front.
@@ -46,7 +50,9 @@ export function LockGate({ children, onDiaryReplaced }: Props) {
         {stage.is === 'open' ? (
           <Fragment key={stage.id}>{children(stage.diary)}</Fragment>
         ) : (
-          stage.is !== 'starting' && <Entrance key={stage.is} stage={stage} />
+          stage.is !== 'starting' && (
+            <Entrance key={stage.is} stage={stage} mayPrompt={hasJustArrived} />
+          )
         )}
         {covered && <Cover />}
       </View>

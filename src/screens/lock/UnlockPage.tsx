@@ -15,7 +15,7 @@ import { useAttempt } from '../shared/useAttempt';
 import { useBiometricMethod } from './useBiometricMethod';
 import { useStateOf, useVault } from './vaultContext';
 
-export function UnlockPage({ open, promptAtOnce }: Opens & { promptAtOnce: boolean }) {
+export function UnlockPage({ open, mayPrompt }: Opens & { mayPrompt: boolean }) {
   const vault = useVault();
   const { lock, covered } = useStateOf(vault);
   const method = useBiometricMethod();
@@ -24,17 +24,16 @@ export function UnlockPage({ open, promptAtOnce }: Opens & { promptAtOnce: boole
   const kind = lock?.kind ?? 'passcode';
   const offered = lock?.biometrics ? method : null;
 
-  const tryBiometrics = () =>
-    attempt(async () => setSpareIsLost((await vault.unlockWithBiometrics()) === 'lost'));
-
   // Once only: the prompt itself takes the app out of the front and brings it back.
-  const mayPrompt = useRef(promptAtOnce);
+  const hasPrompted = useRef(false);
+  const tryBiometrics = () => {
+    hasPrompted.current = true;
+    attempt(async () => setSpareIsLost((await vault.unlockWithBiometrics()) === 'lost'));
+  };
   const prompt = useEffectEvent(tryBiometrics);
   useEffect(() => {
-    if (!offered || covered || !mayPrompt.current) return;
-    mayPrompt.current = false;
-    prompt();
-  }, [offered, covered]);
+    if (mayPrompt && offered && !covered && !hasPrompted.current) prompt();
+  }, [mayPrompt, offered, covered]);
 
   return (
     <Screen>

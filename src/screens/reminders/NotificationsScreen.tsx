@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { changeReminderSettings } from '@/diary/reminders/settings';
+import { MAX_SCHEDULED } from '@/domain/reminders/plan';
 import { NO_EXTRAS, NUDGE_MINUTES, wordsOf } from '@/domain/reminders/reminder';
 import type { ReminderSettings } from '@/domain/reminders/schema';
 import { Banner } from '@/ui/Banner';
@@ -51,6 +52,7 @@ function Extras() {
   const formats = useFormats();
   const write = useWrite();
   const { nudge, checkInTime } = useSetting('reminders') ?? NO_EXTRAS;
+  const isFull = useReminderState(({ plan }) => plan.some(({ lastCall }) => lastCall));
   const change = (changes: Partial<ReminderSettings>) =>
     void write((tx) => changeReminderSettings(tx, changes));
 
@@ -70,6 +72,11 @@ function Extras() {
           onChange={(on) => change({ checkInTime: on ? FIRST_CHECK_IN_TIME : null })}
         />
       </Card>
+      {isFull && (nudge || checkInTime !== null) && (
+        <Banner
+          message={`These are on hold for now. Only ${MAX_SCHEDULED} reminders can wait at once, and doses and visits come first.`}
+        />
+      )}
       {checkInTime !== null && (
         <TimeField
           label="Check-in reminder time"
