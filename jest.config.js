@@ -27,6 +27,7 @@ const node = (folder) => ({
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  setupFiles: ['<rootDir>/test/support/phoneSetUp.ts'],
   roots,
   transformIgnorePatterns,
   testMatch: ['<rootDir>/test/{contracts,acceptance}/**/*.test.{ts,tsx}'],

@@ -59,7 +59,7 @@ it('places a person’s own mood names, and a long imported note can still be ed
   await press('Open Mood');
   await openTab('Today');
   await press(/^Mood 3 of 10/);
-  await type('Note', `${note} more`);
+  await type('Note (optional)', `${note} more`);
   await press('Save check-in');
   await seeNo('Save check-in');
   expect((await stored())[1]).toBe(`2027-04-15 3 ${note} more`);

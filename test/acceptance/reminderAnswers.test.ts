@@ -178,6 +178,7 @@ it('brings nothing back after Delete all data', async () => {
   await app.edit({ regimen: tablets(['10:00']) });
   await app.settle();
   await app.vault.eraseEverything();
+  await app.vault.closeRetired();
   app.device.lifecycle.enter('active');
   expect(await app.timesUntil('2027-03-01T00:00')).toEqual([]);
   expect(app.device.keystore.items.size).toBe(0);

@@ -19,8 +19,9 @@ const daily = (from: string, to: string, times: string[]) =>
 it('reminds every dose of an open-ended daily schedule through a year away', async () => {
   const times = ['01:30', '08:00', '20:00'];
   const app = await reminded('2027-01-01T00:10', tablets(times));
+  const skipped = '2027-03-28T01:30';
   expect(await app.timesUntil('2028-01-01T00:00')).toEqual(
-    daily('2027-01-01', '2027-12-31', times),
+    daily('2027-01-01', '2027-12-31', times).map((due) => due.replace(skipped, '2027-03-28T02:30')),
   );
 });
 

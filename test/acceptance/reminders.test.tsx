@@ -150,13 +150,18 @@ it('takes a dose from its reminder with no passcode, and shows it after Unlock',
   const { device } = await lockedDiary();
   await killApp(device);
   device.clock.passUntil('2027-02-11T20:03');
-  await device.notifier.system.press(lastShown(device), 'Taken');
+  const { system } = device.notifier;
+  await system.press(
+    system.delivered.find(({ request }) => request.content.categoryIdentifier)!,
+    'Taken',
+  );
   launchApp(device);
   await see('Your answer is saved');
   await seeNo(/Sertraline/);
 
   await leaveFor(device, 200);
   await unlock();
+  await press(/^20:00/);
   expect(await see('Taken 20:03')).toBeOnTheScreen();
 });
 
@@ -185,7 +190,9 @@ it('shows the permission, the next reminder and the plan’s reach, and sends a 
   await press('Send a test reminder');
   expect(lastShown(life.device).request.content.title).toBe('This is a test reminder');
 
-  await act(() => life.edit({ endDay: null }));
+  await killApp(life.device);
+  await life.edit({ endDay: null });
+  await openNotifications(life.device);
   await see(/^No end/);
   await press(/^Second nudge/, 'switch');
   await press(/^Daily check-in reminder/, 'switch');

@@ -41,8 +41,8 @@ async function openScan(text: string, { locked = false, takesSertraline = false 
   launchApp(opened.device);
   if (locked) await unlock();
   await openTab('Meds');
-  await press('Add medication');
-  await press(/^Scan prescription./);
+  if (takesSertraline) await press('Add medication');
+  await press('Scan prescription');
   return opened;
 }
 

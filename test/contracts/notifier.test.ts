@@ -15,6 +15,9 @@ jest.mock('expo-intent-launcher', () => ({
   ActivityAction: new Proxy({}, { get: (_, name: string) => `android.settings.${name}` }),
   startActivityAsync: jest.fn(),
 }));
+// The preset has no stand-in for Android's channels, which the library asks for as it loads.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 const isAndroid = Platform.OS === 'android';

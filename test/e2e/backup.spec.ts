@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { seededDiary } from '../../bench/seededDiary';
 import { backupOf, contentsOf, RECOVERY_CODE, withPhotos } from '../support/backup';
+import { button, field, heading, openFromMore } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { chooseBackup, restoreOnFirstLaunch } from './support/restore';
 import { expect, test } from './support/test';
-import { button, checkIn, field, heading, openFromMore, setPasscode } from './support/vault';
+import { checkIn, setPasscode } from './support/vault';
 
 async function downloadBackup(page: Page) {
   const download = page.waitForEvent('download');

@@ -1,6 +1,7 @@
 import { cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { staticHost, type StaticHost } from './support/staticHost';
 import { expect, test as base } from './support/test';
@@ -30,9 +31,6 @@ function publishNewVersion(site: string) {
     renameSync(file, path.join(site, rehash(name)));
   }
 }
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function versionOf(page: Page) {
   await page.getByRole('heading').first().waitFor();

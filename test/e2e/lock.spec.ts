@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
+import { button, field, heading, openFromMore } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { expect, test } from './support/test';
-import {
-  button,
-  checkIn,
-  field,
-  fillCheckIn,
-  heading,
-  openFromMore,
-  setPasscode,
-} from './support/vault';
+import { checkIn, fillCheckIn, setPasscode } from './support/vault';
 
 const setVisibility = (page: Page, value: DocumentVisibilityState) =>
   page.evaluate(async (value) => {

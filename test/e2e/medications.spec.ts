@@ -1,21 +1,14 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/axe';
+import { handsOn } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { enlargeText, expectSoundLayout } from './support/layout';
 import { expect, test } from './support/test';
 
-type Role = Parameters<Page['getByRole']>[0];
-
 async function start(page: Page, now: string) {
   await page.clock.install({ time: new Date(`${now}Z`) });
   await openFreshDiary(page);
-  return {
-    press: (name: string | RegExp, role: Role = 'button') =>
-      page.getByRole(role, { name, exact: true }).click(),
-    fill: (label: string, text: string) => page.getByLabel(label, { exact: true }).fill(text),
-    see: (text: string | RegExp) =>
-      expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible(),
-  };
+  return handsOn(page);
 }
 
 test('checks 6 and 7: 28 doses are pending, and one left for three hours is missed', async ({

@@ -2,9 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { launchOptions, phone } from './support/browser';
+import { button, field, heading } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { expect, test } from './support/test';
-import { button, checkIn, field, fillCheckIn, heading } from './support/vault';
+import { checkIn, fillCheckIn } from './support/vault';
 
 test('no file of the browser’s profile holds what was typed', async ({ baseURL }, info) => {
   const marker = 'quince-harbour-marker';

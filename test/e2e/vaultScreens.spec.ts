@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { seededDiary } from '../../bench/seededDiary';
 import { backupOf, RECOVERY_CODE } from '../support/backup';
 import { expectAccessible } from './support/axe';
+import { button, field, heading, openFromMore } from './support/controls';
 import { enlargeText, expectSoundLayout } from './support/layout';
 import { chooseBackup } from './support/restore';
 import { test } from './support/test';
-import { button, field, heading, openFromMore } from './support/vault';
 
 /** Goes through the lock and backup screens, and inspects each before pressing its way on. */
 async function tour(page: Page, inspect: (page: Page) => Promise<void>) {

@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/axe';
+import { button, field, heading } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { enlargeText, expectSoundLayout } from './support/layout';
 import { expect, test } from './support/test';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 
 async function fillVisit(page: Page) {
   await field(page, 'Date').fill('2027-04-16');

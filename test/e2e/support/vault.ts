@@ -1,17 +1,6 @@
-import { expect, type Page } from '@playwright/test';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
-
-export const field = (page: Page, name: string) => page.getByLabel(name, { exact: true });
-
-export async function openFromMore(page: Page, row: string | RegExp) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await button(page, row).click();
-}
+import type { Page } from '@playwright/test';
+import { button, field, heading } from './controls';
+import { expect } from './test';
 
 /** From Today, up to Save. */
 export async function fillCheckIn(page: Page, note: string) {

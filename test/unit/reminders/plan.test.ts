@@ -152,7 +152,8 @@ it('fires once for each unanswered minute up to the notice, and never for anothe
           const { time, weekday } = reminder.repeat;
           return halfYear
             .filter((each) => (weekday ?? weekdayOf(each)) === weekdayOf(each))
-            .map((each) => `${each}T${time}`);
+            .map((each) => `${each}T${time}`)
+            .filter((minute) => minute > localTime(now));
         });
         const due = halfYear
           .flatMap((each) => courses.flatMap((one) => scheduledOn(one, each)))

@@ -1,4 +1,4 @@
-import { asLastCall } from '@/domain/reminders/reminder';
+import { asLastCall, readId } from '@/domain/reminders/reminder';
 import type { Notifier, ResponseHandler } from '@/ports/notifier';
 import { live } from '../../simulation/life';
 import type { Fault } from '../../simulation/outcome';
@@ -26,10 +26,7 @@ const PLANTED: [Fault, life: number, (real: Notifier) => Partial<Notifier>][] = 
   [
     'a reminder for an answered or ended dose',
     18,
-    (real) => ({
-      cancel: async () => undefined,
-      schedule: async (reminder) => (reminder.repeat ? real.schedule(reminder) : undefined),
-    }),
+    (real) => ({ cancel: async (id) => (readId(id).isRepeat ? undefined : real.cancel(id)) }),
   ],
   [
     'reminders ending with no notice',
