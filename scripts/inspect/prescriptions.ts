@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { readDirections } from '@/domain/prescriptions/directions/readDirections';
 import { readPrescription } from '@/domain/prescriptions/readPrescription';
 import type { RecognisedText } from '@/domain/prescriptions/recognised';
+import { refuseIfTooLong } from '@/domain/prescriptions/textLimit';
 import { Refusal } from '@/domain/refusal';
 import { linesOf } from '@/domain/text/words';
 
@@ -30,6 +31,7 @@ async function eachRow(file: string, read: (text: string) => object): Promise<ob
 
 export const inspectDirections = (file: string) =>
   eachRow(file, (text) => {
+    refuseIfTooLong(text);
     const { amount, timesPerDay, everyNDays, asNeeded } = readDirections(text);
     return { doseAmount: amount, timesPerDay, everyNDays, asNeeded };
   });

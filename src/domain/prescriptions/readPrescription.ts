@@ -1,5 +1,4 @@
 import type { Unit } from '../medications/terms';
-import { Refusal } from '../refusal';
 import type { Day } from '../time/days';
 import { readDirections, soundsLikeDirections } from './directions/readDirections';
 import { readEndDate, readIssueDate } from './label/dates';
@@ -16,8 +15,7 @@ import {
   type Span,
 } from './recognised';
 import { toRows } from './rows';
-
-export const TEXT_LIMIT = 100_000;
+import { refuseIfTooLong } from './textLimit';
 
 export type CandidateField = 'name' | 'strength' | 'instructions';
 
@@ -106,9 +104,7 @@ function withoutRepeats(candidates: Candidate[]): Candidate[] {
 const LEAD_LENGTH = 16;
 
 export function readPrescription(page: RecognisedText): Reading {
-  if (page.text.length > TEXT_LIMIT) {
-    throw new Refusal('A scan can hold up to 100,000 characters. Crop it to the medications.');
-  }
+  refuseIfTooLong(page.text);
   const rows = toRows(page).filter(({ text }) => text.trim());
   const lines = rows.map(({ text }) => text);
   const text = lines.join('\n');

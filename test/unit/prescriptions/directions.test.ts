@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { readDirections } from '@/domain/prescriptions/directions/readDirections';
+import { TEXT_LIMIT } from '@/domain/prescriptions/textLimit';
 
 type Case = [text: string, amount: number | null, perDay: number | null, everyNDays: number | null];
 
@@ -24,9 +25,18 @@ const SCHEDULED: Record<string, Case[]> = {
     ['2 o.n.', 2, 1, 1],
     ['1 p.o. b.i.d.', 1, 2, 1],
     ['ii tds', 2, 3, 1],
+    ['Sig: i cap qid', 1, 4, 1],
+    ['2 on 2 om', 2, 2, 1],
+    ['2 bd and on', 2, 3, 1],
     ['0-0-1 after dinner', 1, 1, 1],
     ['1/2-0-1/2 x 10 days', 0.5, 2, 1],
     ['5ml 1-0-1', 5, 2, 1],
+  ],
+  'times of day': [
+    ['2 at 12 midday', 2, 1, 1],
+    ['one at 9 one at 3', 1, 2, 1],
+    ['half at 0700, 1400 and 2100', 0.5, 3, 1],
+    ['two an hour before bedtime', 2, 1, 1],
   ],
   intervals: [
     ['1 tablet every 8 (eight) hours', 1, 3, 1],
@@ -43,6 +53,11 @@ const SCHEDULED: Record<string, Case[]> = {
     ['one daily with the 75mg to make 225mg daily', 1, 1, 1],
     ['one daily (28 tablets) 03/14/2027', 1, 1, 1],
     ['one daily, blood test required', 1, 1, 1],
+    ['two each morning (dose reduced)', 2, 1, 1],
+    ['one nightly instead of three times a day', 1, 1, 1],
+    ['two at night regularly, not as needed', 2, 1, 1],
+    ['one each morning, do not crush, and one at night', 1, 2, 1],
+    ['one daily, 2 hours apart from antacids', 1, 1, 1],
   ],
   'what has no single value': [
     ['twice a day', null, 2, 1],
@@ -55,7 +70,17 @@ const SCHEDULED: Record<string, Case[]> = {
     ['11/2 daily', null, 1, 1],
     ['one hundred mg daily', null, 1, 1],
     ['3 daily in divided doses', null, null, 1],
+    ['600 mg daily in 2 doses', null, 2, 1],
+    ['four daily, morning and evening', null, 2, 1],
+    ['3 tablets daily 1 am 2 pm', null, null, 1],
+    ['two half tablets at night', null, 1, 1],
+    ['2 pc & hs', 2, null, 1],
+    ['one daily and at bedtime', 1, null, 1],
     ['one twice a week', 1, 1, null],
+    ['one each night for 4 days, twice a day from then', null, null, null],
+    ['one at night, after 5 days three at night', null, null, null],
+    ['two daily, dose reduced by one each week', null, null, null],
+    ['one each morning, take another if required', null, null, null],
     ['one daily except Sunday', 1, 1, null],
     ['one daily for a week then two daily', null, null, null],
     ['25mg daily for 2 weeks, 50mg daily for 2 weeks', null, null, null],
@@ -88,6 +113,20 @@ it.each([
     timesPerDay: null,
     everyNDays: null,
   });
+});
+
+it.each([
+  ['one at 6 in the morning and one at 11 at night', [6 * 60, 23 * 60]],
+  ['one at 0730 and 19', [7 * 60 + 30, 19 * 60]],
+  ['one at 12 noon and one at midnight', [12 * 60, 0]],
+  ['one at 9', [null]],
+])('places the doses of "%s"', (text, minutes) => {
+  expect(readDirections(text).moments.map(({ minuteOfDay }) => minuteOfDay)).toEqual(minutes);
+});
+
+it('reads nothing from text past the limit', () => {
+  expect(readDirections('one daily'.padEnd(TEXT_LIMIT)).amount).toBe(1);
+  expect(readDirections('one daily'.padEnd(TEXT_LIMIT + 1)).amount).toBeNull();
 });
 
 it('never flattens a range or a taper, however they are worded', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { readPrescription, TEXT_LIMIT } from '@/domain/prescriptions/readPrescription';
+import { readPrescription } from '@/domain/prescriptions/readPrescription';
 import type { RecognisedLine } from '@/domain/prescriptions/recognised';
+import { TEXT_LIMIT } from '@/domain/prescriptions/textLimit';
 import { toProposal } from '@/domain/prescriptions/toProposal';
 
 const read = (...lines: string[]) => readPrescription({ text: lines.join('\n'), blocks: [] });

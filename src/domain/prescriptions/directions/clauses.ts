@@ -16,6 +16,12 @@ export const isMoment = (candidate?: Term) => isAny(candidate, 'part', 'clock');
 export const isTiming = (candidate?: Term) =>
   isMoment(candidate) || isAny(candidate, 'count', 'interval', 'weekday');
 
+export const has = (terms: Term[], ...kinds: string[]) => terms.some((one) => isAny(one, ...kinds));
+
+export const valuesOf = (terms: Term[], kind: string) => [
+  ...new Set(terms.filter((one) => one.kind === kind).map(({ value }) => value)),
+];
+
 /** "Do not take at night" is no schedule. A warning lasts until the next sentence or instruction. */
 export function withoutWarnings(terms: Term[]): Term[] {
   let warning = false;
@@ -23,6 +29,8 @@ export function withoutWarnings(terms: Term[]): Term[] {
     if (isAny(current, 'not')) warning = true;
     else if (isAny(current, 'stop', 'needed', 'then', 'taper', 'limit')) warning = false;
     else if (isAny(current, 'take') && !isAny(terms[at - 1], 'not')) warning = false;
+    else if (isAny(current, 'and', ',') && isAny(terms[at + 1], 'number', 'amount'))
+      warning = false;
     return !warning;
   });
 }

@@ -1,88 +1,24 @@
+import { FRACTIONS, MIXED_NUMBERS } from './fractions';
+import {
+  amount,
+  days,
+  HOURS,
+  lastKind,
+  nothing,
+  number,
+  PART,
+  partOfDay,
+  PERIOD,
+  PERIODIC,
+  product,
+  UNIT,
+  WEEKDAY,
+  WEEKDAYS,
+  type Value,
+} from './phrases';
 import { rewrite, rule, type Match, type Rule } from './rewrite';
 import { term, toTerms, type Term } from './terms';
-
-/** The hour that stands for each part of the day until the person picks their own. */
-const HOURS = { morning: 8, noon: 13, afternoon: 15, evening: 18, night: 21 };
-const DAYS_IN: Record<string, number> = { day: 1, daily: 1, nights: 1, week: 7, weekly: 7 };
-const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
-
-const WEEKDAY = WEEKDAYS.join('|');
-const UNIT = 'tablet|capsule|patch|injection|item|dose|drop|spoon|mg|ml|measure';
-const PERIOD = 'day|nights|week|month';
-const PERIODIC = 'daily|weekly|monthly';
-
-type Value = number | null | undefined;
-const product = (a: Value, b: Value) => (a && b ? a * b : null);
-const number = (value: Value) => term('number', value);
-const partOfDay = (hour: number) => term('part', hour * 60);
-const lastKind = ({ terms }: Match) => terms.at(-1)?.kind ?? '';
-/** A month is no fixed number of days, so it gives null. */
-const days = (match: Match, count: Value = 1) => product(count, DAYS_IN[lastKind(match)]);
-const amount = (match: Match) => term('amount', match.numbers[0], lastKind(match));
-const nothing = () => term('word');
-
-const FRACTIONS = [
-  // British notes write five days as 5/7, two weeks as 2/52 and a month as 1/12.
-  rule('number / number', ({ numbers: [top, bottom] }) => {
-    const period = { 7: 'day', 52: 'week', 12: 'month' }[bottom ?? 0];
-    if (period) return [number(top), term(period)];
-    return number(top && bottom && top < bottom && [2, 4].includes(bottom) ? top / bottom : null);
-  }),
-  rule('number -? half', ({ numbers: [count] }) => count === 1 && number(0.5)),
-  rule('number -? quarter', ({ numbers: [count] }) => number(product(count, 0.25))),
-  rule('number -? numeral and? number? a?', () => number(null)),
-  rule('half a?', () => number(0.5)),
-  rule('quarter a?', () => number(0.25)),
-];
-
-const MIXED_NUMBERS = [
-  rule(`number ${UNIT} and number`, ({ terms, numbers: [whole, part], precedes }) =>
-    whole && part === 0.5 && !precedes('mg|ml')
-      ? [number(whole + part), ...terms.slice(1, 2)]
-      : false,
-  ),
-  // "Every 8 (eight) hours" gives one number twice, and "50 000 units" one in two pieces.
-  rule('number number', ({ numbers: [first, second], follows }) =>
-    second === 0 ? number(null) : first === second && follows('every|for') && number(first),
-  ),
-  rule('number and|+? number', ({ numbers: [whole, part], follows, precedes }) => {
-    if (follows('+') || precedes('+')) return false;
-    return !!whole && !!part && Number.isInteger(whole) && part < 1 && !precedes('mg|measure')
-      ? number(whole + part)
-      : false;
-  }),
-];
-
-/** 1-0-1 gives the morning, midday and night amounts. A fourth place adds the evening. */
-function doseGrid({ numbers, terms, follows }: Match): Term[] {
-  const { morning, noon, evening, night } = HOURS;
-  const hours = numbers.length === 4 ? [morning, noon, evening, night] : [morning, noon, night];
-  const largest = numbers.includes(0) || new Set(numbers).size === 1 ? 20 : 4;
-  if (numbers.some((each) => each === null || each > largest)) return [nothing()];
-  const unit = terms.find(({ kind }) => UNIT.split('|').includes(kind))?.kind;
-  // In "5 ml 1-0-1" the ones only say when.
-  const marksOnly = follows(UNIT) && numbers.every((each) => each === 0 || each === 1);
-  return hours.flatMap((hour, place) => {
-    const when = term('part', hour * 60, 'grid');
-    if (!numbers[place]) return [];
-    return marksOnly ? [when] : [term('amount', numbers[place], unit), when];
-  });
-}
-
-function clock(match: Match): Term | false {
-  const [time, minutes] = match.numbers;
-  if (typeof time !== 'number') return false;
-  const minute = minutes ?? Math.round((time % 1) * 100);
-  const offset = { am: 0, pm: 12 }[lastKind(match)];
-  const hour = offset === undefined ? Math.floor(time) : (Math.floor(time) % 12) + offset;
-  return time < 24 && minute < 60 && term('clock', hour * 60 + Math.floor(minute));
-}
-
-/** "2 pm" is as likely to mean two in the evening, unless its neighbours make it a time. */
-function isClockTime({ numbers: [hour], follows }: Match): boolean {
-  const inList = follows('and|,|to|-|or') && follows('clock', 2);
-  return (hour ?? 0) >= 5 || inList || follows(`at|clock|number|daily|${UNIT}`);
-}
+import { bareClock, clock, doseGrid, hourInPart, isClockTime } from './timesOfDay';
 
 const TIMES_AND_RANGES = [
   rule(`number ml? -|+ number ml? -|+ number ml? -|+ number ${UNIT}?`, (match) =>
@@ -132,6 +68,10 @@ const ASIDES = [
   rule('for|x number dose', nothing),
   // "Blood test required" is not "when required".
   rule('errand need', nothing),
+  rule('not if? need|needed', nothing),
+  // "Dose increased" is a note on the past, unless it goes on to say how.
+  rule('dose adjusted', ({ precedes }) => precedes('end|stop') && nothing()),
+  rule('adjusted', () => term('adjust')),
   rule('if word? word? need', () => term('needed')),
   rule('need', ({ follows, precedes }) =>
     term(follows('start') || precedes(follows('word') ? 'for' : 'end|for') ? 'needed' : 'word'),
@@ -151,6 +91,8 @@ function timesPerPeriod(match: Match): Term[] {
   return [term('interval', count === 1 ? days(match) : null)];
 }
 
+const dividedDoses = ({ numbers: [count] }: Match) => [term('count', count), term('divided')];
+
 const PHRASES = [
   rule(`upto number times|x every|a|/|in? a? ${PERIOD}|${PERIODIC}`, (match) =>
     timesPerPeriod({ ...match, numbers: [null] }),
@@ -164,7 +106,11 @@ const PHRASES = [
   rule('number -? hourly', ({ numbers: [hours] }) => everyHours(hours === 1 ? null : hours)),
   rule('every hour', () => everyHours(1)),
   rule('every number? minute', () => term('count')),
-  rule('number a? minute|hour', nothing),
+  rule('number minute|hour', nothing),
+  // "1/2 an hour before bed" is a wait, and "1 an hour before bed" a dose.
+  rule('number a hour', ({ numbers: [count], precedes }) =>
+    (count ?? 0) < 1 || !precedes(`word|meals|${PART}`) ? nothing() : number(count),
+  ),
   rule('every number night|nights|morning|evening', (match) => [
     term('interval', match.numbers[0]),
     term(lastKind(match).replace('nights', 'night')),
@@ -194,28 +140,32 @@ const PHRASES = [
   rule('number x? number mg|measure tablet|capsule|patch|item', amount),
   rule('number x? number mg|measure', ({ numbers: [count] }) => term('amount', count)),
   rule(`upto number ${UNIT}?`, () => term('ceiling')),
-  rule('in? number divided dose?', ({ numbers: [count] }) => [
-    term('count', count),
-    term('divided'),
-  ]),
+  rule('in? number divided dose?', dividedDoses),
+  rule('in number dose', (match) => match.numbers[0] !== 1 && dividedDoses(match)),
   rule(`number a|-|x? ${UNIT}`, amount),
   rule('take a tablet|capsule', (match) => [term('take'), term('amount', 1, lastKind(match))]),
 ];
+
+const CLAUSE_END = 'end|stop|needed|duration|for|and|,';
 
 const MOMENTS = [
   ...Object.entries(HOURS).map(([part, hour]) => rule(part, () => partOfDay(hour))),
   rule('am', () => partOfDay(HOURS.morning)),
   rule('pm', () => partOfDay(HOURS.evening)),
   // "1 on" is omni nocte, every night.
-  rule('on', ({ follows, precedes }) =>
-    follows('number|amount') && precedes('end|stop|needed|duration|for|and|,')
-      ? partOfDay(HOURS.night)
-      : [],
-  ),
+  rule('on', ({ follows, precedes }) => {
+    const ends = precedes(CLAUSE_END) || (precedes('number|amount') && precedes(PART, 2));
+    return follows('number|amount|and') && ends ? partOfDay(HOURS.night) : [];
+  }),
   rule(WEEKDAY, (match) => term('weekday', WEEKDAYS.indexOf(lastKind(match)))),
-  // "At 8" could be either end of the day.
-  rule('at number', ({ numbers: [hour], precedes }) =>
-    Number.isInteger(hour) && !precedes('in|at') ? term('clock') : [],
+  rule(`at number in|at ${PART}`, hourInPart),
+  rule('at number', ({ numbers: [time] }) => bareClock(time)),
+  rule(
+    'and|, number',
+    ({ numbers: [time], follows, precedes }) =>
+      follows('clock') &&
+      precedes(`${CLAUSE_END}|interval`) &&
+      (time ?? 0) >= 5 && [term('and'), ...bareClock(time)],
   ),
   rule('x number', nothing),
   rule('+', () => term('and')),

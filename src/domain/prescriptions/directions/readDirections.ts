@@ -1,14 +1,18 @@
+import { TEXT_LIMIT } from '../textLimit';
 import {
+  has,
   isAny,
   isMoment,
   isTiming,
   sameUnit,
   toClauses,
+  valuesOf,
   withBareAmounts,
   withoutWarnings,
   type Clause,
 } from './clauses';
 import { toPhrases } from './grammar';
+import { changesOverTime } from './steps';
 import type { Term } from './terms';
 
 /** What directions say. Null always means that the text supports no single value. */
@@ -45,36 +49,8 @@ const UNREAD: Directions = {
   durationDays: null,
 };
 
-const has = (terms: Term[], ...kinds: string[]) => terms.some((one) => isAny(one, ...kinds));
-const valuesOf = (terms: Term[], kind: string) => [
-  ...new Set(terms.filter((one) => one.kind === kind).map(({ value }) => value)),
-];
 const isHourly = (terms: Term[]) => terms.some(({ unit }) => unit === 'hour');
 const single = (values: (number | null)[]) => (new Set(values).size === 1 && values[0]) || null;
-
-/** A taper, a loading dose or a planned step: no one schedule describes it. */
-function changesOverTime(terms: Term[], clauses: Clause[]): boolean {
-  const after = (kind: string) => {
-    const at = terms.findIndex((one) => isAny(one, kind));
-    return at < 0 ? [] : terms.slice(at + 1);
-  };
-  const amounts = clauses.flatMap(({ amount }) => (amount ? [amount.value] : []));
-  const step = after('adjust').slice(0, 3);
-  const timed = clauses.filter((clause) => clause.terms.some(isTiming));
-  const oneAfterAnother = timed.length > 1 && !terms.some(isMoment) && !has(terms, 'or', 'weekday');
-  return (
-    has(terms, 'taper') ||
-    after('then').some(
-      (one) => isTiming(one) || isAny(one, 'amount', 'needed', 'adjust', 'directed'),
-    ) ||
-    // "To reduce cholesterol" is a reason, and "reduce to 1" a step.
-    (has(terms, 'adjust') && (!isAny(step[0], 'word') || has(step, 'number', 'amount', 'dose'))) ||
-    (has(terms, 'first') && amounts.length > 1) ||
-    clauses.filter((clause) => has(clause.terms, 'duration')).length > 1 ||
-    (new Set(amounts).size > 1 &&
-      (oneAfterAnother || valuesOf(terms, 'interval').some((days) => days !== 1)))
-  );
-}
 
 /** "In the evening at bedtime" and "every morning at 7am" name one moment twice. A long list does not. */
 const SAME_MOMENT_MINUTES = 3 * 60;
@@ -99,10 +75,12 @@ function momentsOf({ terms, amount }: Clause): Moment[] {
 }
 
 function distinctMoments(clauses: Clause[]): Moment[] {
-  const byMinute = new Map<number | null, Moment>();
+  const byMinute = new Map<number | Moment, Moment>();
   for (const moment of clauses.flatMap(momentsOf)) {
-    const { amount } = byMinute.get(moment.minuteOfDay) ?? moment;
-    byMinute.set(moment.minuteOfDay, { ...moment, amount: single([amount, moment.amount]) });
+    // Two hours that could not be placed are still two doses.
+    const key = moment.minuteOfDay ?? moment;
+    const { amount } = byMinute.get(key) ?? moment;
+    byMinute.set(key, { ...moment, amount: single([amount, moment.amount]) });
   }
   return [...byMinute.values()];
 }
@@ -132,11 +110,11 @@ function dosesPerDay(terms: Term[], clauses: Clause[]): number | null {
     }
     return single(timed.map(({ amount }) => amount?.value ?? null)) && single(each);
   }
+  const extra = terms.some(
+    (one, at) => isAny(one, 'and') && isAny(terms[at - 1], 'interval') && isMoment(terms[at + 1]),
+  );
   if (counts.length > 0) {
     const count = single(counts);
-    const extra = terms.some(
-      (one, at) => isAny(one, 'and') && isAny(terms[at - 1], 'interval') && isMoment(terms[at + 1]),
-    );
     if (extra && count !== 4) return count && count + named;
     // "Every 4 hours, at most 8 a day" does not go on round the clock.
     if (has(terms, 'limit') && isHourly(terms) && (count ?? 0) > 4) return null;
@@ -148,7 +126,22 @@ function dosesPerDay(terms: Term[], clauses: Clause[]): number | null {
   if (has(terms, 'divided', 'ceiling') || (named > 1 && isAny(terms[last - 1], 'word', 'for'))) {
     return null;
   }
-  return has(terms, 'meals') && has(terms, 'and') && named === 1 ? null : Math.max(named, 1);
+  const othersUnnamed = extra || (has(terms, 'meals') && has(terms, 'and'));
+  return othersUnnamed && named === 1 ? null : Math.max(named, 1);
+}
+
+/** "Two daily, morning and night" may be two in all, and read as two each it would be doubled. */
+function mayBeDailyTotal(clause: Clause): boolean {
+  const perDay = isAny(clause.terms.find(isTiming), 'interval') && clause.amount?.value !== 1;
+  return perDay && (dosesPerDay(clause.terms, [clause]) ?? 1) > 1;
+}
+
+/** "One at night and one more if needed" is neither a plain schedule nor plainly as needed. */
+function isPartlyAsNeeded(terms: Term[], clauses: Clause[]): boolean {
+  const [regular, second] = clauses.filter(({ amount }) => amount);
+  const extra = terms.findIndex((one) => isAny(one, 'extra'));
+  const openings = [second && regular?.terms, extra >= 0 && terms.slice(0, extra)];
+  return openings.some((opening) => opening && opening.some(isTiming) && !has(opening, 'needed'));
 }
 
 function daysBetween(terms: Term[], weekdays: number[]): number | null {
@@ -169,13 +162,15 @@ const whole = (value: number | null) =>
   value && Number.isInteger(value) && value <= LARGEST_COUNT ? value : null;
 
 export function readDirections(text: string): Directions {
+  if (text.length > TEXT_LIMIT) return UNREAD;
   const terms = withBareAmounts(withoutWarnings(toPhrases(text)));
   const clauses = toClauses(terms);
   if (changesOverTime(terms, clauses)) return UNREAD;
 
   const amounts = clauses.flatMap(({ amount }) => amount ?? []);
   const [first] = amounts;
-  const comparable = !!first && !has(terms, 'divided') && amounts.every((a) => sameUnit(first, a));
+  const shared = has(terms, 'divided') || clauses.some(mayBeDailyTotal);
+  const comparable = !!first && !shared && amounts.every((a) => sameUnit(first, a));
   const dose = {
     ...UNREAD,
     amount: comparable ? single(amounts.map(({ value }) => value)) : null,
@@ -184,10 +179,7 @@ export function readDirections(text: string): Directions {
   };
 
   if (has(terms, 'needed')) {
-    // "One at night and one more if needed" is neither a plain schedule nor plainly as needed.
-    const [regular, extra] = clauses.filter(({ amount }) => amount);
-    const mixed = extra && regular?.terms.some(isTiming) && !has(regular.terms, 'needed');
-    return mixed ? UNREAD : { ...dose, asNeeded: true };
+    return isPartlyAsNeeded(terms, clauses) ? UNREAD : { ...dose, asNeeded: true };
   }
 
   const timesPerDay = whole(dosesPerDay(terms, clauses));

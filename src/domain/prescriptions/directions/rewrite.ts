@@ -6,8 +6,8 @@ export interface Match {
   numbers: (number | null)[];
   /** Whether the term `distance` places back is one of these kinds. The text begins at `start`. */
   follows(kinds: string, distance?: number): boolean;
-  /** Whether the next term is one of these kinds. The text finishes with `end`. */
-  precedes(kinds: string): boolean;
+  /** The same, looking ahead. The text finishes with `end`. */
+  precedes(kinds: string, distance?: number): boolean;
 }
 
 /** Returns what replaces the match, or false to leave it to the next rule. */
@@ -50,7 +50,8 @@ export function rewrite(input: Term[], rules: Rule[]): Term[] {
         numbers: terms.filter(({ kind }) => kind === 'number').map(({ value }) => value),
         follows: (kinds, distance = 1) =>
           kinds.split('|').includes(output.at(-distance)?.kind ?? 'start'),
-        precedes: (kinds) => kinds.split('|').includes(input[at + length]?.kind ?? 'end'),
+        precedes: (kinds, distance = 1) =>
+          kinds.split('|').includes(input[at + length + distance - 1]?.kind ?? 'end'),
       });
       if (!built) continue;
       output.push(...[built].flat());

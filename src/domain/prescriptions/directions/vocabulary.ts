@@ -12,8 +12,13 @@ const SPELLINGS: Record<string, string> = {
   '10': 'ten',
   '11': 'eleven',
   '12': 'twelve',
+  '13': 'thirteen',
   '14': 'fourteen',
   '15': 'fifteen',
+  '16': 'sixteen',
+  '17': 'seventeen',
+  '18': 'eighteen',
+  '19': 'nineteen',
   '20': 'twenty',
   '24': 'twenty_four twenty_-_four',
   '28': 'twenty_eight twenty_-_eight',
@@ -24,6 +29,7 @@ const SPELLINGS: Record<string, string> = {
   '90': 'ninety',
   // These change the number before them, in ways too rare to be worth reading.
   numeral: 'hundred thousand third thirds point',
+  i: 'i',
   half: 'half a_half hlf',
   quarter: 'quarter a_quarter quarters',
 
@@ -59,7 +65,7 @@ const SPELLINGS: Record<string, string> = {
   daily: 'daily everyday qd qday qdaily dly daly dialy daliy dail dailly dayly',
   weekly: 'weekly wkly qw qwk qweek qweekly',
   // Neither a month nor "biweekly" is one fixed number of days.
-  monthly: 'monthly biweekly bi_weekly bi_-_weekly',
+  monthly: 'monthly qmonth biweekly bi_weekly bi_-_weekly',
   hourly: 'hourly hrly hly',
   'every 2': `every_other every_second every_2_nd alternate alternating alt alternative every_alternate
     q_other each_alternate`,
@@ -68,7 +74,7 @@ const SPELLINGS: Record<string, string> = {
   'every 2 day': 'qod eod qad',
   'every 2 week': 'fortnightly every_fortnight a_fortnight per_fortnight each_fortnight',
   minute: 'minute minutes min mins',
-  hour: 'hour hours hr hrs h',
+  hour: 'hour hours hr hrs h hours_apart hrs_apart',
   day: 'day days d dy die',
   week: 'week weeks wk wks',
   month: 'month months mth mths year years',
@@ -79,11 +85,15 @@ const SPELLINGS: Record<string, string> = {
   afternoon: 'afternoon afternoons',
   evening: `evening evenings eve qpm teatime tea_time at_tea dinner dinnertime dinner_time supper
     suppertime evening_meal`,
-  night: `night nightly nite nigth nght nigt nigh ngiht nocte noct nighttime night_time bedtime bed_time bed hs qhs qn
+  night: `night nightly nite nigth nght nigt nigh ngiht nocte noct noc nighttime night_time bedtime bed_time bed hs qhs qn
     retiring before_sleep before_sleeping`,
   am: 'am',
   pm: 'pm',
-  meals: 'meals each_meal every_meal mealtimes',
+  'at 12 pm': '12_noon 12_midday twelve_noon',
+  'at 12 am': 'midnight 12_midnight',
+  meals: 'meals each_meal every_meal mealtimes qac',
+  'meals and': 'ac_and ac_& ac_+ ac_/ pc_and pc_& pc_+ pc_/',
+  'meals and night': 'achs qachs ac_hs pc_hs',
   sunday: 'sunday sundays',
   monday: 'monday mondays mon',
   tuesday: 'tuesday tuesdays tue tues',
@@ -100,12 +110,15 @@ const SPELLINGS: Record<string, string> = {
     when_agitated if_in_pain when_in_pain if_you_cannot if_you_can_'_t`,
   if: 'if as when whenever where unless',
   need: 'needed need needs required require reqd req necessary nec',
-  errand: 'appointment appt visit review labs test tests bloods monitoring authorization',
+  errand: `appointment appt visit review labs test tests bloods monitoring authorization refill
+    refills`,
+  extra: 'extra another additional repeat repeated',
   directed: 'directed mdu asd ud advised instructed',
   then: 'then thereafter followed_by alternating_with week_2_: day_2_: afterwards after_that',
   taper:
     'taper tapering tapered titrate titrating titration wean weaning gradually loading build_up',
-  adjust: 'increase increased increasing reduce reduced reducing decrease decreased decreasing',
+  adjust: 'increase increasing reduce reducing decrease decreasing',
+  adjusted: 'increased reduced decreased',
   first: `stat now immediately today tonight initially first_day 1_st_day first_dose on_day to_start start_with
     at_once straight_away`,
   divided: 'divided split',
@@ -113,12 +126,13 @@ const SPELLINGS: Record<string, string> = {
   upto: 'upto up_to',
   limit: `max maximum mdd exceed more_than limit total up_to_max up_to_a_max up_to_maximum
     up_to_a_maximum to_make making while_awake`,
-  not: `not don_'_t dont never avoid`,
+  not: `not don_'_t dont never avoid instead_of rather_than changed_from previously no_later
+    stop_taking discontinue`,
   dispense: `dispense dispensed disp issue issued collect collected supply supplied supervised mitte
     qty quantity pick_up`,
   dispensing: `dispensing script scripts prescription prescriptions collection pickup dosette dossette
     nomad tray instalments installments value values intake`,
-  word: 'reduced_dose increased_dose dose_increase dose_decrease',
+  word: `reduced_dose increased_dose dose_increase dose_decrease repeat_prescription type_1 type_2`,
   stop: '. ; ! instr',
   and: 'and & plus also',
   or: 'or',
