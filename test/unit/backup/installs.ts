@@ -3,7 +3,7 @@ import { backUp, restore } from '@/diary/backup/backups';
 import type { Vault } from '@/diary/vault/Vault';
 import type { OutgoingFile } from '@/ports/files';
 import { fakeDevice } from '../../fakes/device';
-import { quickBackupKey, sourceOf, type withPhotos } from '../../support/backup';
+import { type contentsOf, quickBackupKey, sourceOf } from '../../support/backup';
 import { launchVault } from '../../support/diary';
 import { diaryWith } from '../../support/filledDiary';
 
@@ -16,7 +16,7 @@ export async function install(device = fakeDevice()): Promise<Install> {
   return { device, vault: await launchVault(device) };
 }
 
-export async function installWith({ contents, photos }: ReturnType<typeof withPhotos>) {
+export async function installWith({ contents, photos }: Awaited<ReturnType<typeof contentsOf>>) {
   const opened = await diaryWith(contents);
   await opened.diary.write((tx) => photos.forEach((jpeg, id) => tx.setPhoto(id, jpeg)));
   return opened;

@@ -36,7 +36,7 @@ it('a restore holds at most five of 200 photos unstored, with steady progress', 
   const { device, vault } = await install();
   const source = sourceOf(await backupOf(diary.contents, diary));
   const stored = () =>
-    device.database.sql('SELECT id FROM sealed_rows WHERE length(body) > ?', [PHOTO_BYTES]).length;
+    device.database.sql(`SELECT id FROM sealed_rows WHERE length(body) > ${PHOTO_BYTES}`).length;
   let [read, mostHeld] = [0, 0];
   const file: BackupSource = {
     size: source.size,

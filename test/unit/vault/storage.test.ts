@@ -59,7 +59,8 @@ describe('sealed rows', () => {
           await tx.addEntries('checkIns', checkIns(100).checkIns.slice(40));
         }),
       async ({ device }, { resolved }) => {
-        expect(resolved ? [after] : [checkIns(40), after]).toContainEqual(await nextLaunch(device));
+        const ifRejected = fault === 'fill' ? [checkIns(40)] : [checkIns(40), after];
+        expect(resolved ? [after] : ifRejected).toContainEqual(await nextLaunch(device));
       },
     );
   });
