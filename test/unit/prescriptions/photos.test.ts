@@ -48,6 +48,30 @@ describe('proofreading a number', () => {
     expect(await proofread(['25', '25', '25'], { point: true })).toMatchObject({ sure: false });
   });
 
+  it.each([
+    [['Smg', 'Smg', 'Smg', '5mg'], '5mg'],
+    [['2mg/5ml', '2mg/Sml', '2mg/5ml'], '2mg/5ml'],
+    [['25', '25S', '25'], '25'],
+  ])('sees past a letter that looks like the digit in %j', async (readings, text) => {
+    expect(await proofread(readings)).toMatchObject({ text, sure: true });
+  });
+
+  it.each([[['Smg', 'Smg', 'Smg', 'Smg', 'Smg']], [['5', '5S', '5S']], [['Smg', '8mg', '8mg']]])(
+    'never settles a digit on the word of a letter: %j',
+    async (readings) => expect(await proofread(readings)).toMatchObject({ sure: false }),
+  );
+
+  it('closes the gaps that a close-up opens around a point', async () => {
+    expect(await proofread(['2.5', '2 .5', '2. 5'], { point: true })).toMatchObject({ sure: true });
+  });
+
+  it.each([
+    ['lsocarboxazid', 'Isocarboxazid'],
+    ['lithium', 'lithium'],
+  ])('takes the name %s to be %s', async (seen, text) => {
+    expect(await proofread([seen])).toMatchObject({ text });
+  });
+
   it('takes the point that the close-ups found', async () => {
     expect(await proofread(['25', '2.5', '2.5'], { point: true })).toMatchObject({
       text: '2.5',

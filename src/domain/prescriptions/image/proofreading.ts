@@ -3,13 +3,8 @@ import { findBlots } from './blots';
 import { readCloseUp } from './closeUps';
 import type { Engine, SeenWord } from './engine';
 import type { Grey } from './grey';
+import { CONFIDENT, CREDIBLE, figuresOf, verdict, type ProofreadWord } from './verdict';
 
-export interface ProofreadWord extends SeenWord {
-  sure: boolean;
-}
-
-const CREDIBLE = 60;
-const CONFIDENT = 80;
 const SPECK = 8;
 /** Blur takes more from a point than from a digit. */
 const PALE_POINT = 190;
@@ -19,15 +14,15 @@ const CLOSE_UPS = [
   { to: 40, stretch: 1.75 },
   { to: 32, stretch: 1.45 },
 ];
+/** These are tried only while the number is still in doubt. */
+const FURTHER_CLOSE_UPS = [
+  { to: 26, stretch: 1.15 },
+  { to: 48, stretch: 0.9 },
+];
 
-/** For comparing only: a reading of "S00" does not contradict one of "500". */
-const asDigits = (text: string) =>
-  text.replace(/[SO](?=\d)|(?<=\d)[SO]/g, (letter) => (letter === 'S' ? '5' : '0'));
-
-const figuresOf = ({ text }: SeenWord) =>
-  asDigits(text)
-    .match(/[.,]?\d+(?:[.,/]\d+)*/g)
-    ?.join(' ') ?? '';
+/** I and l look alike, but no name begins with an l and a consonant: "lmipramine". */
+const withLettersMended = (text: string) =>
+  text.replace(/^l(?=[bcdflmnprstv][a-z]{4})/, 'I').replace(/^HCI$/, 'HCl');
 
 const sharedWidth = (a: Frame, b: Frame) =>
   Math.min(a.left + a.width, b.left + b.width) - Math.max(a.left, b.left);
@@ -60,39 +55,44 @@ export function proofreader(page: Grey, engine: Engine) {
       ({ frame }) => sharedWidth(frame, word.frame) > Math.min(frame.width, word.frame.width) / 2,
     );
     return {
-      text: found.map(({ text }) => text).join(' '),
-      confidence: found.find(figuresOf)?.confidence ?? 0,
+      // A widened point draws spaces around it that the page does not have.
+      text: found
+        .map(({ text }) => text)
+        .join(' ')
+        .replace(/(?<=\d) ?\. ?(?=\d)/, '.'),
+      confidence:
+        (found.find(({ text }) => figuresOf(text)) ?? found.find(({ text }) => text === word.text))
+          ?.confidence ?? 0,
       frame: word.frame,
     };
   }
 
+  /** A faint unit would put a sure number in doubt, so it gets a second look. */
+  async function settleLetters(word: SeenWord, around: Frame): Promise<ProofreadWord> {
+    let sure = word.confidence >= CREDIBLE;
+    for (const view of /^(?:mg|mcg|ml)$/i.test(word.text) ? CLOSE_UPS : []) {
+      if (sure) break;
+      const { text, confidence } = await readAgain(word, around, view);
+      sure = text === word.text && confidence >= CONFIDENT;
+    }
+    return { ...word, text: withLettersMended(word.text), sure };
+  }
+
   async function settle(word: SeenWord, neighbours: SeenWord[]): Promise<ProofreadWord> {
-    if (!figuresOf(word)) return { ...word, sure: word.confidence >= CREDIBLE };
+    const around = frameAround(neighbours.map(({ frame }) => frame)) ?? word.frame;
+    if (!figuresOf(word.text)) return settleLetters(word, around);
     // Specks, and phone and prescription numbers, are not worth the time.
     if (word.frame.height < SPECK || /\d{7}|\d{3}-\d{4}/.test(word.text)) {
       return { ...word, sure: false };
     }
 
-    const around = frameAround(neighbours.map(({ frame }) => frame)) ?? word.frame;
-    const readings = [word];
-    for (const view of CLOSE_UPS) readings.push(await readAgain(word, around, view));
-    const counts = inks.map((blots) => pointsIn(word.frame, blots));
-    // One sighting of a point, in the ink or in a reading, rules out every reading without one.
-    const sighted =
-      counts.some(Boolean) ||
-      readings.some(({ text, confidence }) => confidence >= CREDIBLE && /\d[.,]\d/.test(text));
-    const points = Math.max(Math.min(...counts), Number(sighted));
-    const credible = readings.filter(
-      ({ text, confidence }) => confidence >= CREDIBLE && text.split(/[.,:;-]/).length > points,
-    );
-    const best = credible.find(({ text }) => text === asDigits(text)) ?? word;
-    const agreeing = readings.filter((reading) => figuresOf(reading) === figuresOf(best));
-    const confident = agreeing.some(({ confidence }) => confidence >= CONFIDENT);
-    const sure =
-      credible.includes(best) &&
-      credible.every((reading) => agreeing.includes(reading)) &&
-      agreeing.length >= (confident ? 2 : readings.length);
-    return { ...best, sure };
+    const points = inks.map((blots) => pointsIn(word.frame, blots));
+    const again: SeenWord[] = [];
+    for (const view of CLOSE_UPS) again.push(await readAgain(word, around, view));
+    for (const view of FURTHER_CLOSE_UPS) {
+      if (!verdict(word, again, points).sure) again.push(await readAgain(word, around, view));
+    }
+    return verdict(word, again, points);
   }
 
   return async (words: SeenWord[]) => {
