@@ -1,10 +1,12 @@
 import type { Unit } from '../medications/terms';
 import type { Day } from '../time/days';
 import { readDirections, soundsLikeDirections } from './directions/readDirections';
+import { cautionsFor } from './label/cautions';
 import { readEndDate, readIssueDate } from './label/dates';
 import { findMentions, type Mention } from './label/mentions';
 import { looksLikeOtherPage } from './label/pageKind';
-import { firstWord, passagesFor, type Passage } from './label/passages';
+import { passagesFor, type Passage } from './label/passages';
+import { withoutRepeats } from './label/repeats';
 import { readForm, readSupply } from './label/supply';
 import { FORMS, mentionsAny } from './label/words';
 import {
@@ -38,14 +40,19 @@ export interface Reading {
 interface Entry extends Mention {
   passages: Passage[];
   instructions: string;
+  /** Words that say it is not to be taken. */
+  caution: string;
   /** The page from this mention to the next one, or all of it if there is no other. */
   section: string;
 }
 
+/** Few medicines are measured so, and many levels of a medicine in the blood. */
+const BLOOD_LEVEL = /(?:mcg|[µμu]g) ?\/ ?ml/i;
 const PRICE = /\s[£€$₹]?\d{1,5}\.\d\d$/;
 
 /** "50 mg" makes a medicine on its own. Grams, or anything on a receipt, need more to go on. */
-function isMedicine({ strength, instructions, tail }: Entry, lead: string, otherPage: boolean) {
+function isMedicine(entry: Entry, lead: string, otherPage: boolean) {
+  const { strength, instructions, tail, section } = entry;
   const { amount, timesPerDay, asNeeded } = readDirections(instructions);
   const timed = timesPerDay !== null || asNeeded;
   const hasForm = mentionsAny(`${lead} ${tail.text}`, FORMS);
@@ -53,6 +60,8 @@ function isMedicine({ strength, instructions, tail }: Entry, lead: string, other
     return timed && (amount !== null || hasForm || soundsLikeDirections(tail.text));
   }
   if (strength?.kind === 'volume') return timed;
+  if (strength?.text.endsWith('%')) return hasForm || (timed && mentionsAny(section, FORMS));
+  if (BLOOD_LEVEL.test(strength?.text ?? '')) return timed || mentionsAny(lead + section, FORMS);
   return timed || hasForm || strength?.kind !== 'weak';
 }
 
@@ -65,7 +74,7 @@ function toCandidate(entry: Entry, lead: string, rows: RecognisedLine[]): Candid
       .join(' ');
 
   const doubts: Candidate['doubts'] = {};
-  if (unsureIn(name)) doubts.name = name.text;
+  if (entry.caution || unsureIn(name)) doubts.name = entry.caution || name.text;
   if (!strength || !['sure', 'weak'].includes(strength.kind) || unsureIn(strength)) {
     doubts.strength = strength?.text ?? '';
   }
@@ -84,23 +93,6 @@ function toCandidate(entry: Entry, lead: string, rows: RecognisedLine[]): Candid
   };
 }
 
-/** Labels print a medicine twice. It is the same one unless its strength or directions differ. */
-function withoutRepeats(candidates: Candidate[]): Candidate[] {
-  const kept = new Map<string, Candidate>();
-  const measured = new Set(candidates.map(({ name, strength }) => strength && firstWord(name)));
-  for (const candidate of candidates) {
-    const { name, strength, instructions } = candidate;
-    if (!strength && !instructions && measured.has(firstWord(name))) continue;
-    const key = `${firstWord(name)} ${(strength || name).toLowerCase().replaceAll(' ', '')}`;
-    const earlier = kept.get(key);
-    if (!earlier || (!earlier.instructions && instructions)) kept.set(key, candidate);
-    else if (instructions && instructions !== earlier.instructions) {
-      kept.set(`${key} ${instructions}`, candidate);
-    }
-  }
-  return [...kept.values()];
-}
-
 const LEAD_LENGTH = 16;
 
 export function readPrescription(page: RecognisedText): Reading {
@@ -113,6 +105,7 @@ export function readPrescription(page: RecognisedText): Reading {
   const offsetOf = ({ name }: Mention) => (rowStarts[name.row] ?? 0) + name.start;
 
   const mentions = findMentions(lines);
+  const cautions = cautionsFor(lines, mentions);
   const otherPage = looksLikeOtherPage(text);
   const candidates = passagesFor(lines, mentions).flatMap((passages, at) => {
     const [mention, next] = [mentions[at], mentions[at + 1]];
@@ -122,6 +115,7 @@ export function readPrescription(page: RecognisedText): Reading {
     const entry = {
       ...mention,
       passages,
+      caution: cautions[at] ?? '',
       instructions: passages.map((passage) => passage.text.replace(/\s+/g, ' ')).join(' '),
       section:
         text.slice(mentions.length > 1 ? offsetOf(mention) : 0, next && rowStarts[next.name.row]) ||

@@ -28,6 +28,17 @@ describe('names and strengths', () => {
     ['Sample Pharma\nRemeron®\n(mirtazapine)\nTablets\n15 mg', 'Remeron (mirtazapine)', '15 mg'],
     ['Paroxetine 20 mg\nGeneric for PAXIL 20 mg', 'Paroxetine', '20 mg'],
     ['Quetiapine 25 mg\nEach tablet contains quetiapine fumarate 28.78 mg', 'Quetiapine', '25 mg'],
+    ['Paroxetine 20 mg\nGeneric for:\nPAXIL 20 MG', 'Paroxetine', '20 mg'],
+    ['Tab Oleanz 5mg 0-0-1\n(Olanzapine 5 mg)', 'Oleanz', '5mg'],
+    ['Ritalin\nmethylphenidate\ntablets CII\n10 mg', 'Ritalin (methylphenidate)', '10 mg'],
+    ['Digoxin elixir 50 mcg/mL', 'Digoxin', '50 mcg/mL'],
+    ['Omega 3 500 mg capsules', 'Omega 3', '500 mg'],
+    ['Clonidine 0.00417 MG/HR patch', 'Clonidine', '0.00417 MG/HR'],
+    ['Sinemet 25/100 one t.i.d.', 'Sinemet', '25/100'],
+    ['The clinic suggested Seroquel 25 mg', 'Seroquel', '25 mg'],
+    ['Sertraline was increased to 100 mg', 'Sertraline', '100 mg'],
+    ['Sertraline 2 x 50mg', 'Sertraline', '50mg'],
+    ['Allergies: codeine 30 mg. Medications: Lithium 300 mg', 'Lithium', '300 mg'],
   ])('reads %j', (text, name, strength) => {
     expect(read(text).candidates).toMatchObject([{ name, strength }]);
   });
@@ -40,6 +51,39 @@ describe('names and strengths', () => {
       ]);
     },
   );
+
+  it.each(['50 mg/\n5 mL solution', '50 mg\nper 5 mL', '150 mg/day', 'reduced from 100 mg'])(
+    'takes no part of %j for the strength',
+    (printed) => {
+      expect(read(`Trazodone ${printed}`).candidates).toMatchObject([
+        { name: 'Trazodone', strength: '' },
+      ]);
+    },
+  );
+
+  it.each([
+    ['Sodium valproate', 'Sodium bicarbonate'],
+    ['Vitamin C', 'Vitamin D'],
+    ['Quetiapine', 'Quetiapine XL'],
+  ])('keeps %s and %s apart at one strength', (...names) => {
+    const { candidates } = read(...names.map((name) => `${name} 200 mg one daily`));
+    expect(candidates.map(({ name }) => name)).toEqual(names);
+  });
+
+  it('keeps the directions that follow a second name', () => {
+    expect(read('Lustral 50 mg (sertraline 50 mg) two daily').candidates).toMatchObject([
+      { name: 'Lustral', instructions: 'two daily' },
+    ]);
+  });
+
+  it.each([
+    ['Stop Citalopram 20 mg\nStart Sertraline 50 mg', 'Stop Citalopram'],
+    ['Citalopram 20 mg daily Discontinued\nSertraline 50 mg', 'Citalopram Discontinued'],
+    ['Stop taking:\nCitalopram 20 mg\nStart taking:\nSertraline 50 mg', 'Stop taking: Citalopram'],
+    ['Allergies\nCitalopram 20 mg\nMedications\nSertraline 50 mg', 'Allergies Citalopram'],
+  ])('flags the medicine that is not to be taken in %j', (text, words) => {
+    expect(read(text).candidates.map(({ doubts }) => doubts.name)).toEqual([words, undefined]);
+  });
 
   it('leaves out the numbers that the recogniser was unsure of', () => {
     const unsure = [
@@ -56,6 +100,8 @@ describe('names and strengths', () => {
     'Glucose 95 mg/dL\nLithium 0.6 mEq/L\nValproic acid 75 mcg/mL 50-100',
     'Energy 200 kcal\nProtein 3 g\nCalcium 120 mg\nIron 2 mg',
     'Maple Syrup 250 ml',
+    'Carbamazepine 8.2 ug/mL 4.0-12.0\nPhenytoin 14 mcg/mL',
+    'Oxygen saturation 95% at night',
     '',
   ])('finds nothing in %j', (text) => expect(read(text).candidates).toEqual([]));
 });

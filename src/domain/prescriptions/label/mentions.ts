@@ -1,4 +1,5 @@
 import { soundsLikeDirections } from '../directions/readDirections';
+import { withoutAliases } from './aliases';
 import { isOnlyForm, nameAtEnd, nameAtStart, withReleaseForm, type Name } from './names';
 import { findStrengths, type Strength } from './strengths';
 import {
@@ -20,7 +21,8 @@ export interface Mention {
 
 /** Another name for the medicine on the label, or one that must not be taken. */
 const NOT_PRESCRIBED =
-  /\b(?:(?:generic|substituted?|subst?|equivalent|equiv|eq|compare|same)\.? (?:for|to|as)|instead of|replaces|allerg(?:y|ies|ic))\b/i;
+  /\b(?:(?:generic|substituted?|subst?|equivalent|equiv|eq|compare|same)\.? (?:for|to|as)|instead of|replaces|known as|common brands?|allerg(?:y|ies|ic))\b/i;
+const ALLERGIES = /^\W*allerg.*?(?:med\w{1,8} ?:|$)/i;
 const COMPOSITION = /\b(?:contains?|composition|excipients?)\b/i;
 const NAME_FIELD = /^\W*(?:drug|medication|medicine|product)(?: name)? ?:/i;
 const STRENGTH_FIELD = /^\W*(?:strength|dose|dosage)\b\W*/i;
@@ -55,8 +57,9 @@ function nameAbove(lines: string[], below: number): Mention['name'] | null {
   return null;
 }
 
+/** Words that may stand between a name and its strength. */
 const LINK =
-  /(?<=\b(?:on|continue|start|increase|decrease|reduce)[a-z]{0,3} [a-z -]{3,30}) (?:to|at) $/i;
+  /(?<=\b(?:on|continue|start|increase|decrease|reduce)[a-z]{0,3} [a-z -]{3,30}) (?:to|at|from) $| (?:was |is )?(?:increased|decreased|reduced) (?:to|from) $| \d{1,3} ?[x×] $/i;
 const REASON = /(?<!prescription |script |rx |refill )\bfor $/i;
 const TWO_INGREDIENTS = /[-/+] ?[\d.]+ ?mg$/i;
 
@@ -89,7 +92,10 @@ function nameFor(lines: string[], row: number, strength: Strength, start: number
 
 function mentionsWithStrength(lines: string[], row: number): Mention[] {
   const line = lines[row] ?? '';
-  const strengths = /^\W*allerg/i.test(line) ? [] : findStrengths(line);
+  const allergiesEnd = ALLERGIES.exec(line)?.[0].length ?? 0;
+  const strengths = findStrengths(line, lines[row + 1]).filter(
+    ({ start }) => start >= allergiesEnd,
+  );
   const found: Omit<Mention, 'tail'>[] = [];
 
   strengths.forEach((span, at) => {
@@ -163,7 +169,8 @@ export function findMentions(lines: string[]): Mention[] {
   const unmeasured = lines.flatMap((_, row) =>
     taken.has(row) ? [] : mentionWithoutStrength(lines, row),
   );
-  const all = [...measured, ...unmeasured].sort((a, b) => a.name.row - b.name.row);
+  const inOrder = [...measured, ...unmeasured].sort((a, b) => a.name.row - b.name.row);
+  const all = withoutAliases(lines, inOrder);
 
   // The small print of a carton weighs the salt and the fillers. It counts only if nothing else does.
   const smallPrint = lines.map(

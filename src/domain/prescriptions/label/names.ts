@@ -9,7 +9,8 @@ interface Piece extends Name {
   kind: 'name' | 'ending' | 'form' | 'joint' | 'open' | 'close' | 'gap' | 'other';
 }
 
-const PIECE = /\p{L}[\p{L}\d]*(?:['’-][\p{L}\d]+)*|\d+|[^ ®™©*]/gu;
+const PIECE =
+  /(?:(?<=vitamin )\p{L}|omega) \d\d?\b|\p{L}[\p{L}\d]*(?:['’-][\p{L}\d]+)*|\d+|[^ ®™©*]/giu;
 const LONGEST_NAME = 120;
 const MARKS: [RegExp, Piece['kind']][] = [
   [/^[/+&]$/, 'joint'],
@@ -56,15 +57,21 @@ function toName(run: Piece[]): Name | null {
   return { text, start: first.start, end: last.end };
 }
 
+/** A verb that no table lists, known by its ending and the capital after it: "suggested Seroquel". */
+const isVerbBefore = (piece: Piece, next: Piece | undefined) =>
+  /^[a-z]+(?:ed|ing|ly|[^u]s)$/.test(piece.text) &&
+  is(next, 'name') &&
+  /^[A-Z][a-z]/.test(next?.text ?? '');
+
 /** The name that ends a stretch of a line, as "Lithium carbonate" ends "2. Tab. Lithium carbonate". */
 export function nameAtEnd(line: string, { start, end }: Span): Name | null {
   const pieces = piecesOf(line, { start: Math.max(start, end - LONGEST_NAME), end });
   while (is(pieces.at(-1), 'gap', 'form', 'open')) pieces.pop();
   let inBrackets = false;
-  const edge = pieces.findLastIndex((piece) => {
+  const edge = pieces.findLastIndex((piece, at) => {
     if (is(piece, 'open') && !inBrackets) return true;
     if (is(piece, 'open', 'close')) inBrackets = is(piece, 'close');
-    return !inBrackets && is(piece, 'gap', 'other');
+    return !inBrackets && (is(piece, 'gap', 'other') || isVerbBefore(piece, pieces[at + 1]));
   });
   return toName(pieces.slice(edge + 1));
 }
@@ -86,9 +93,11 @@ export const isOnlyForm = (text: string) =>
 const RELEASE_FORM =
   /\b(?:(?:extended|prolonged|modified|delayed|sustained|controlled|slow)[ -]release|XL|XR|ER|SR|CR|MR|m\/r|ODT)\b/i;
 
+export const hasReleaseForm = (name: string) => RELEASE_FORM.test(name);
+
 /** A release form changes how a medicine is taken, so it joins the name wherever it is printed. */
 export function withReleaseForm(name: string, description: string): string {
   const form = RELEASE_FORM.exec(description);
-  const belongs = form && !RELEASE_FORM.test(name) && isOnlyForm(description.slice(0, form.index));
+  const belongs = form && !hasReleaseForm(name) && isOnlyForm(description.slice(0, form.index));
   return belongs ? `${name} ${form[0]}` : name;
 }

@@ -3,7 +3,7 @@ import { wordSet, wordsOf } from './words';
 /** Other pages with weights on them, and the words that give each away. */
 const GIVEAWAYS = {
   food: wordSet(`nutrition nutritional nutrient calories kcal kj energy serving servings fat saturates
-    saturated protein carbohydrate carbohydrates sugars fibre fiber cholesterol`),
+    saturated protein carbohydrate carbohydrates sugars fibre fiber cholesterol salt`),
   receipt:
     wordSet(`receipt invoice bill subtotal total cash cashier paid payment tendered tax gst vat
     price discount rounding visa thank`),

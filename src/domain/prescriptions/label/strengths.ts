@@ -10,11 +10,11 @@ export interface Strength extends Span {
 
 // Recognition swaps these letters for digits. They are matched so as to be refused, never repaired.
 const DIGIT = String.raw`[\dOoIlSB|]`;
-const NUMBER = String.raw`[.,]?${DIGIT}{1,7}(?:[.,·']${DIGIT}{1,4}){0,2}`;
+const NUMBER = String.raw`[.,]?${DIGIT}{1,7}(?:[.,·']${DIGIT}{1,6}){0,2}`;
 const SURE_UNIT = 'mgs?|mcg|[µμu]g|milligrams?|micrograms?|meq';
 const UNIT = String.raw`(?:${SURE_UNIT}|grams?|gm?|units?|unt|i\.?u|mmol|mls?|%)(?![a-z])`;
-/** Two ingredients may go without a unit when the form follows: "400/80 tab". */
-const BARE_PAIR = String.raw`(?<=\d/\d{2,4})(?= (?:tab|cap))`;
+/** Two ingredients may go without a unit when a form or a dose follows: "400/80 tab". */
+const BARE_PAIR = String.raw`(?<=\d/\d{2,4})(?= (?:(?:one|two|\d) )?(?:tab|cap|puff|p\.?o\b|[btq]\.?i\.?d\b|q\d))`;
 const PER = 'ml|g|dose|actuation|actuat|act|spray|puff|hours?|hrs?|h';
 
 const STRENGTH = new RegExp(
@@ -25,7 +25,11 @@ const STRENGTH = new RegExp(
 );
 
 /** What follows a level in blood or food: a volume, a share of a day's needs or a normal range. */
-const LABORATORY = /^ ?(?:\/ ?(?:d[l1i]|l|kg|min|mol|mmol|m2)\b|%|\d+ ?%|\(?\d+ ?- ?\d\d+\)?$)/i;
+const LABORATORY =
+  /^ ?(?:\/ ?(?:d[l1i]|l|kg|min|mol|mmol|m2)\b|%|\d+ ?%|\(?[\d.]+ ?- ?\d[\d.]+\)?$|\(?(?:ref|normal|therapeutic)(?:erence)?\b)/i;
+
+/** The rest of a denominator that was misread or has wrapped, or the "/day" of a daily total. */
+const UNFINISHED = /^ ?(?:\/ ?(?:\d|\S{0,2}m|d(?:ay)?\b)|per (?:\d+ ?)?ml)/i;
 
 /** Two rising numbers this close are a range, as in 25-50 mg. 5-325 mg is two ingredients. */
 const WIDEST_RANGE = 5;
@@ -45,7 +49,9 @@ function isGarbled(text: string, before: string, after: string): boolean {
     /(?<![\d.,·'])0(?![.,·]\d)/.test(figures) ||
     // In "Tab.5 mg" the point may belong to either side, and in "Buspironel0 mg" so may the l.
     (/\p{L}$/u.test(before) && (/^[.,]/.test(text) || /[OIlS]$/.test(before))) ||
-    /^ ?\/ ?(?:\d|\S{0,2}m)/i.test(after.replace(/^ \/ \p{L}{4}/u, '')) ||
+    UNFINISHED.test(after.replace(/^ \/ \p{L}{4}/u, '')) ||
+    // "Reduced from 100 mg" names the dose that no longer applies.
+    /\bfrom $/i.test(before) ||
     isRange(text, before)
   );
 }
@@ -60,9 +66,10 @@ function kindOf(text: string, before: string, after: string): Strength['kind'] {
 const CONTEXT = 40;
 
 /** "1 0 mg", "0. 5 mg" and "2:5 mg" are one number in two pieces. */
-const BROKEN_OFF = /(?<![\p{L}\d/.-])(?:\d+ ?[.,]? |\d+[^\s\p{L}\d(]|\. )$/u;
+const BROKEN_OFF = /(?<![\p{L}\d/.-]|vitamin \w |omega )(?:\d+ ?[.,]? |\d+[^\s\p{L}\d(]|\. )$/iu;
 
-export function findStrengths(line: string): Strength[] {
+/** `below` is the next line, where a strength at the end of this one may go on. */
+export function findStrengths(line: string, below = ''): Strength[] {
   return [...line.matchAll(STRENGTH)].flatMap(({ 0: text, index: start }): Strength | [] => {
     const end = start + text.length;
     const before = line.slice(Math.max(0, start - CONTEXT), start);
@@ -70,7 +77,7 @@ export function findStrengths(line: string): Strength[] {
     // With no digit at all, "SO MG" is a misread strength, but "log" and "big" are words.
     const isWord = !/\d/.test(text) && !/^[OIlSB]{1,3} ?(?:mg|MG|mcg|MCG)/.test(text);
     if (isWord || LABORATORY.test(after)) return [];
-    const kind = kindOf(text, before, after);
+    const kind = kindOf(text, before, `${after} ${below.slice(0, CONTEXT)}`);
     const piece = BROKEN_OFF.exec(before)?.[0];
     if (!piece) return { start, end, kind };
     return {

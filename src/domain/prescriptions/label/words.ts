@@ -18,7 +18,7 @@ export const FORMS = new Set([
 export const QUALIFIERS =
   wordSet(`oral orally po iv im film coated enteric gastro resistant chewable
   dispersible orodispersible disintegrating soluble effervescent sublingual hard soft gelatin sugar
-  free inhaled topical transdermal nasal eye usp bp ip`);
+  free inhaled topical transdermal nasal eye usp bp ip cii ciii civ`);
 
 /** They belong to a name but cannot be all of it. */
 export const NAME_ENDINGS = wordSet(`xl xr er sr cr mr dr la ir ec odt cd pr hcl hbr hydrochloride
@@ -62,7 +62,7 @@ const ORDINARY = wordSet(`i he she it we you they his her him its my our your th
   water food meal juice milk fluids full pain anxiety sleep depression mood insomnia nausea fever
   cough usual adult adults child children high extra additional next last level levels result
   results serum blood urine fat protein cholesterol carbohydrate carbohydrates sugars fibre fiber salt
-  energy note notes please sample label`);
+  energy calories drinks coffee tea fluid restriction creatinine note notes please sample label`);
 
 export function isNameWord(word: string): boolean {
   const tables = [ORDINARY, FORMS, QUALIFIERS, NAME_ENDINGS, OTHER_FIELDS, CLOSING_HEADINGS];
