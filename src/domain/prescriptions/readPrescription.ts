@@ -16,7 +16,7 @@ import {
   type RecognisedText,
   type Span,
 } from './recognised';
-import { toRows } from './rows';
+import { toRows, withPlainCharacters } from './rows';
 import { refuseIfTooLong } from './textLimit';
 
 export type CandidateField = 'name' | 'strength' | 'instructions';
@@ -97,7 +97,9 @@ const LEAD_LENGTH = 16;
 
 export function readPrescription(page: RecognisedText): Reading {
   refuseIfTooLong(page.text);
-  const rows = toRows(page).filter(({ text }) => text.trim());
+  const rows = toRows(page)
+    .filter(({ text }) => text.trim())
+    .map(withPlainCharacters);
   const lines = rows.map(({ text }) => text);
   const text = lines.join('\n');
   let length = 0;

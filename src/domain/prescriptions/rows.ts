@@ -8,6 +8,15 @@ type PlacedLine = RecognisedLine & { frame: Frame };
 export const median = (values: number[]) =>
   [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
 
+/** One character for one, so that the places of unsure words hold. */
+export const withPlainCharacters = (line: RecognisedLine): RecognisedLine => ({
+  ...line,
+  text: line.text
+    .replace(/[^\S\t]/g, ' ')
+    .replace(/[\u2010\u2011]/g, '-')
+    .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize('NFKC')),
+});
+
 /**
  * A recogniser reads a table column by column, which parts a medicine from its directions. This
  * puts the lines back in printed rows, allowing for tilt. Without frames, they stay as they came.

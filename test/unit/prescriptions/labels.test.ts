@@ -32,6 +32,7 @@ describe('names and strengths', () => {
     ['Tab Oleanz 5mg 0-0-1\n(Olanzapine 5 mg)', 'Oleanz', '5mg'],
     ['Ritalin\nmethylphenidate\ntablets CII\n10 mg', 'Ritalin (methylphenidate)', '10 mg'],
     ['Digoxin elixir 50 mcg/mL', 'Digoxin', '50 mcg/mL'],
+    ['Lithium\u00a0citrate\u00a0５０９\u202fmg', 'Lithium citrate', '509 mg'],
     ['Omega 3 500 mg capsules', 'Omega 3', '500 mg'],
     ['Clonidine 0.00417 MG/HR patch', 'Clonidine', '0.00417 MG/HR'],
     ['Sinemet 25/100 one t.i.d.', 'Sinemet', '25/100'],
