@@ -4,6 +4,7 @@ import { readAmount } from '@/domain/medications/amounts';
 import type { Medication } from '@/domain/medications/schema';
 import { currentVersion } from '@/domain/medications/versions';
 import { nameWithStrength, scheduleText, unitsText } from '@/domain/medications/words';
+import { directionsDiffer, strengthDiffers } from '@/domain/prescriptions/differences';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
@@ -20,8 +21,6 @@ interface Props {
   onChangeDose: () => void;
 }
 
-const compact = (strength: string) => strength.toLowerCase().replaceAll(' ', '');
-
 /** The choices for a medication that is already in the diary. Neither adds a second schedule. */
 export function RepeatCard({ medication, proposal, onChangeDose }: Props) {
   const formats = useFormats();
@@ -29,8 +28,9 @@ export function RepeatCard({ medication, proposal, onChangeDose }: Props) {
   const toast = useToast();
   const version = currentVersion(medication, useNow());
   const { strength, supply, unit } = proposal.values;
-  const differs =
-    !!strength && !!version.strength && compact(strength) !== compact(version.strength);
+  const otherStrength = strengthDiffers(proposal.values, version);
+  const otherDirections = directionsDiffer(proposal.values, version);
+  const differs = otherStrength || otherDirections;
   const [refill, setRefill] = useState<{ quantity: string; problem?: string }>();
   const printed = (unit ?? 'tablet') === version.unit ? String(supply ?? '') : '';
 
@@ -49,7 +49,10 @@ export function RepeatCard({ medication, proposal, onChangeDose }: Props) {
       title={`You already take ${nameWithStrength(medication.name, version)}`}
     >
       <Text>{scheduleText(version, formats)}</Text>
-      {differs && <Text variant="bodyStrong">This prescription is for {strength}.</Text>}
+      {otherStrength && <Text variant="bodyStrong">This prescription is for {strength}.</Text>}
+      {otherDirections && (
+        <Text variant="bodyStrong">Its directions differ from your schedule.</Text>
+      )}
       <Columns minWidth={150} gap="sm">
         <Button
           label="Change its dose"
