@@ -56,7 +56,10 @@ export const photos: Photos = {
 
   editor: {
     CropArea,
-    crop({ jpeg, width, height }, area) {
+    async crop(photo, area) {
+      // Each saving as JPEG blurs the small print a little more.
+      if (area.width === 100 && area.height === 100) return photo;
+      const { jpeg, width, height } = photo;
       const across = (share: number) => Math.round((share * width) / 100);
       const down = (share: number) => Math.round((share * height) / 100);
       return redraw(

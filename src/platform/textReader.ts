@@ -2,7 +2,6 @@ import TextRecognition, { type TextLine } from '@react-native-ml-kit/text-recogn
 import { File } from 'expo-file-system';
 import { NO_TEXT, type RecognisedLine } from '@/domain/prescriptions/recognised';
 import type { TextReader } from '@/ports/textReader';
-import { cancellable } from './cancellable';
 
 function toLine({ text, frame, cornerPoints }: TextLine): RecognisedLine {
   if (!cornerPoints) return { text, frame };
@@ -21,9 +20,11 @@ async function read(imageUri: string) {
 
 export const textReader: TextReader = {
   sendsUsageMetrics: true,
-  recognize: (imageUri, { signal } = {}) =>
-    cancellable(
-      read(imageUri).catch(() => NO_TEXT),
-      signal,
-    ),
+
+  async recognize(imageUri, { signal } = {}) {
+    // ML Kit cannot be stopped. Giving up sooner would let the file go before it has been opened.
+    const page = await read(imageUri).catch(() => NO_TEXT);
+    if (signal?.aborted) throw new Error('Cancelled');
+    return page;
+  },
 };
