@@ -31,7 +31,7 @@ export const MIXED_NUMBERS = [
   ),
   // "Every 8 (eight) hours" gives one number twice, and "50 000 units" one in two pieces.
   rule('number number', ({ numbers: [first, second], follows }) =>
-    second === 0 ? number(null) : first === second && follows('every|for') && number(first),
+    second === 0 ? number(null) : first === second && follows('every|for|limit') && number(first),
   ),
   rule('number and|+? number', ({ terms, numbers: [whole, part], follows, precedes }) => {
     if (follows('+') || precedes('+|mg|measure')) return false;

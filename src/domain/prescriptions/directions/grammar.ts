@@ -50,14 +50,20 @@ const TIMES_AND_RANGES = [
 
 /** Numbers and periods that are about something other than taking a dose. */
 const ASIDES = [
-  rule(`dispense :? number? times? a|every? ${PERIODIC}|week`, nothing),
+  rule(`dispense :? number? times? a|every|at? ${PERIODIC}|week on|every? a? ${WEEKDAY}?`, nothing),
   rule(`dispense :? every? number ${PERIOD}`, nothing),
   rule(`number ${PERIOD} dispense`, ({ follows }) => !follows('for|x|every') && nothing()),
   rule(`dispense :? number ${UNIT}?`, nothing),
-  rule(`${PERIODIC} dispensing`, nothing),
+  rule('daily dispensing', ({ follows }) => !follows(`number|times|x|${UNIT}`) && nothing()),
+  rule('weekly|monthly dispensing', nothing),
+  rule(`errand every number? ${PERIOD}`, nothing),
+  rule(`since|dispense|dispensing|errand on|every|since? ${WEEKDAY}`, nothing),
+  rule('since', nothing),
+  // Tea is a meal after an amount, and otherwise a drink.
+  rule('tea', ({ follows }) => term(follows(`number|${UNIT}`) ? 'teatime' : 'word')),
   rule('weekly|monthly dispense', ({ precedes }) => precedes('end|stop|word') && nothing()),
   // "1 tablet (5 mg total) daily": the total restates the amount and leaves the schedule alone.
-  rule('number mg|ml|measure limit', ({ terms, follows }) =>
+  rule('number mg|ml|measure word? limit', ({ terms, follows }) =>
     follows(`number|${UNIT}`) ? terms.slice(0, 2) : false,
   ),
   rule(
@@ -129,6 +135,11 @@ const PHRASES = [
       return term('interval', days(match, match.numbers[0]));
     return match.numbers[0] !== 1 && !match.follows('take') && term('interval');
   }),
+  // In "one at night, weekly pouches" the week belongs to the word after it.
+  rule(
+    'weekly word|item',
+    ({ follows }) => (follows(PART) || follows(PART, 2)) && term('interval'),
+  ),
   rule(PERIODIC, (match) => term('interval', days(match))),
   rule(`for|x? upto number ${PERIOD}`, nothing),
   rule(`for|x number ${PERIOD}`, (match) => term('duration', days(match, match.numbers[0]))),

@@ -2,7 +2,7 @@ import type { Match } from './rewrite';
 import { term } from './terms';
 
 /** The hour that stands for each part of the day until the person picks their own. */
-export const HOURS = { morning: 8, noon: 13, afternoon: 15, evening: 18, night: 21 };
+export const HOURS = { morning: 8, noon: 13, afternoon: 15, teatime: 17, evening: 18, night: 21 };
 const DAYS_IN: Record<string, number> = { day: 1, daily: 1, nights: 1, week: 7, weekly: 7 };
 export const WEEKDAYS = [
   'sunday',

@@ -96,6 +96,12 @@ function offersChoice(terms: Term[]): boolean {
   });
 }
 
+/** "In the morning to help you sleep at night": the later moment may be a reason and no dose. */
+function endsWithReason(terms: Term[]): boolean {
+  const last = terms.findLastIndex((one, at) => isMoment(one) && !isMoment(terms[at - 1]));
+  return last > terms.findIndex(isMoment) && isAny(terms[last - 1], 'word', 'for');
+}
+
 function dosesPerDay(terms: Term[], clauses: Clause[]): number | null {
   const counts = valuesOf(terms, 'count');
   const named = distinctMoments(clauses).length;
@@ -121,11 +127,7 @@ function dosesPerDay(terms: Term[], clauses: Clause[]): number | null {
     const withMealsToo = has(terms, 'meals') && named === 1 && count !== 4;
     return count && named <= count && !withMealsToo ? count : null;
   }
-  // "In the morning to help you sleep at night": the second moment may be a reason and no dose.
-  const last = terms.findLastIndex(isMoment);
-  if (has(terms, 'divided', 'ceiling') || (named > 1 && isAny(terms[last - 1], 'word', 'for'))) {
-    return null;
-  }
+  if (has(terms, 'divided', 'ceiling') || (named > 1 && endsWithReason(terms))) return null;
   const othersUnnamed = extra || (has(terms, 'meals') && has(terms, 'and'));
   return othersUnnamed && named === 1 ? null : Math.max(named, 1);
 }

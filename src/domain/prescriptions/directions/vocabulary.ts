@@ -71,6 +71,7 @@ const SPELLINGS: Record<string, string> = {
     q_other each_alternate`,
   'every 3': 'every_third every_3_rd',
   'every 4': 'every_fourth every_4_th',
+  'every 4 hour': 'qqh',
   'every 2 day': 'qod eod qad',
   'every 2 week': 'fortnightly every_fortnight a_fortnight per_fortnight each_fortnight',
   minute: 'minute minutes min mins',
@@ -83,7 +84,9 @@ const SPELLINGS: Record<string, string> = {
   morning: 'morning mornings morn mane om qam breakfast waking awakening bbf abf',
   noon: 'noon midday mid_day mid_-_day lunch lunchtime lunch_time',
   afternoon: 'afternoon afternoons',
-  evening: `evening evenings eve qpm teatime tea_time at_tea dinner dinnertime dinner_time supper
+  teatime: 'teatime tea_time at_tea and_tea',
+  tea: 'tea',
+  evening: `evening evenings eve qpm dinner dinnertime dinner_time supper
     suppertime evening_meal`,
   night: `night nightly nite nigth nght nigt nigh ngiht nocte noct noc nighttime night_time bedtime bed_time bed hs qhs qn
     retiring before_sleep before_sleeping`,
@@ -121,6 +124,7 @@ const SPELLINGS: Record<string, string> = {
   adjusted: 'increased reduced decreased',
   first: `stat now immediately today tonight initially first_day 1_st_day first_dose on_day to_start start_with
     at_once straight_away`,
+  since: 'start starting begin beginning from until till next',
   divided: 'divided split',
   except: 'cycle except omit excluding apart_from days_off day_off day_break days_break week_off',
   upto: 'upto up_to',
@@ -131,8 +135,9 @@ const SPELLINGS: Record<string, string> = {
   dispense: `dispense dispensed disp issue issued collect collected supply supplied supervised mitte
     qty quantity pick_up`,
   dispensing: `dispensing script scripts prescription prescriptions collection pickup dosette dossette
-    nomad tray instalments installments value values intake`,
-  word: `reduced_dose increased_dose dose_increase dose_decrease repeat_prescription type_1 type_2`,
+    nomad tray mds box pack blister_pack instalments installments value values intake`,
+  word: `reduced_dose increased_dose dose_increase dose_decrease an_increase a_decrease
+    or_split repeat_prescription type_1 type_2`,
   stop: '. ; ! instr',
   and: 'and & plus also',
   or: 'or',
@@ -148,7 +153,7 @@ const SPELLINGS: Record<string, string> = {
   with: 'with alongside in_addition_to glass',
   in: 'in into',
   // Words that carry nothing, so that their neighbours meet.
-  '': `the of by mouth po oral orally route sl sublingual sublingually to_be_taken to_be_given
+  '': `the of by mouth po oral orally route im sc sq sl sublingual sublingually to_be_taken to_be_given
     to_be_used be taken ( ) [ ] (_s_) # = only before after about again wm wf ac pc early late o_'_clock oclock`,
 };
 

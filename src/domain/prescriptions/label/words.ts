@@ -62,7 +62,7 @@ const ORDINARY = wordSet(`i he she it we you they his her him its my our your th
   water food meal juice milk fluids full pain anxiety sleep depression mood insomnia nausea fever
   cough usual adult adults child children high extra additional next last level levels result
   results serum blood urine fat protein cholesterol carbohydrate carbohydrates sugars fibre fiber salt
-  energy calories drinks coffee tea fluid restriction creatinine note notes please sample label`);
+  energy calories drinks coffee fluid restriction creatinine note notes please sample label`);
 
 export function isNameWord(word: string): boolean {
   const tables = [ORDINARY, FORMS, QUALIFIERS, NAME_ENDINGS, OTHER_FIELDS, CLOSING_HEADINGS];
