@@ -1,4 +1,5 @@
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
+const textDecoder = '<rootDir>/src/platform/textDecoder.ts';
 const roots = ['<rootDir>/src', '<rootDir>/test'];
 
 // Packages published as ES modules, Flow or TypeScript, by the start of their names.
@@ -8,6 +9,8 @@ const uncompiled = [
   '@react-navigation',
   '@sentry/react-native',
   'standard-navigation',
+  '@exodus/bytes',
+  'ensure-string',
   'echarts',
   'zrender',
 ];
@@ -17,6 +20,7 @@ const transformIgnorePatterns = [`/node_modules/(?!${uncompiled.join('|')})`];
 const node = (folder) => ({
   displayName: folder,
   testEnvironment: 'node',
+  setupFiles: [textDecoder],
   roots,
   transformIgnorePatterns,
   testMatch: [`<rootDir>/test/${folder}/**/*.test.ts`],
@@ -27,7 +31,7 @@ const node = (folder) => ({
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  setupFiles: ['<rootDir>/test/support/phoneSetUp.ts'],
+  setupFiles: [textDecoder, '<rootDir>/test/support/phoneSetUp.ts'],
   roots,
   transformIgnorePatterns,
   testMatch: ['<rootDir>/test/{contracts,acceptance}/**/*.test.{ts,tsx}'],

@@ -1,3 +1,4 @@
+import '@/platform/textDecoder';
 import { readFile, stat } from 'node:fs/promises';
 import { interpret } from '@/domain/imports/interpret';
 import { openFile } from '@/domain/imports/openFile';

@@ -4,6 +4,7 @@ import { onKeys } from './keys';
 import { MoodSwatch } from './MoodSwatch';
 import { Row } from './Row';
 import { Text } from './Text';
+import { withText } from './textUnits';
 import { makeStyles, MOOD_SCALE, moodColors } from './theme';
 
 interface Props {
@@ -116,7 +117,8 @@ const useStyles = makeStyles(({ colors, radii, size, spacing }) => ({
   raised: { zIndex: 1 },
   lane: {
     alignSelf: 'stretch',
-    height: size.primaryButton,
+    height: withText(34),
+    minHeight: size.primaryButton,
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -125,15 +127,18 @@ const useStyles = makeStyles(({ colors, radii, size, spacing }) => ({
   lastBar: { borderTopRightRadius: 6, borderBottomRightRadius: 6 },
   thumb: {
     position: 'absolute',
-    width: size.target,
-    height: size.target,
     padding: 2,
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  thumbFill: { height: 40, borderRadius: radii.pill, borderWidth: 0 },
+  thumbFill: {
+    width: withText(28),
+    height: withText(28),
+    borderRadius: radii.pill,
+    borderWidth: 0,
+  },
   // Ten numbers share one line, so they keep their size. The chosen score is shown large.
   tick: { fontSize: 12, lineHeight: 16 },
 }));

@@ -24,13 +24,15 @@ export function ToggleRow({ label, hint, value, onChange, name, children, ...res
   return (
     <Touchable
       {...rest}
+      // The hint says why it is disabled, so it has to stay readable.
+      fadesWhenDisabled={false}
       aria-checked={value}
       aria-label={name ?? label}
       accessibilityHint={hint}
       onPress={() => onChange(!value)}
       style={[styles.row, rest.role === 'switch' && styles.markLast]}
     >
-      {children}
+      <View style={rest.disabled && styles.faded}>{children}</View>
       <View style={styles.words}>
         <Text variant={hint ? 'bodyStrong' : 'body'}>{label}</Text>
         {!!hint && (
@@ -53,4 +55,5 @@ const styles = StyleSheet.create({
   },
   markLast: { flexDirection: 'row-reverse' },
   words: { flex: 1 },
+  faded: { opacity: 0.45 },
 });

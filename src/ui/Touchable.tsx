@@ -14,10 +14,18 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
+  fadesWhenDisabled?: boolean;
 }
 
 /** The base of every control: a role, a pressed state, a focus ring, and Space as well as Enter. */
-export function Touchable({ role = 'button', onPress, disabled, style, ...rest }: Props) {
+export function Touchable({
+  role = 'button',
+  onPress,
+  disabled,
+  fadesWhenDisabled = true,
+  style,
+  ...rest
+}: Props) {
   const styles = useStyles();
   return (
     <Pressable
@@ -30,7 +38,7 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...rest }
         styles.base,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && fadesWhenDisabled && styles.disabled,
       ]}
     />
   );

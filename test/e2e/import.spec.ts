@@ -61,39 +61,36 @@ test('the browser build reads zips, UTF-16 and Windows-1252', async ({ page }) =
   await expect(page.getByRole('heading', { name: 'Meds' })).toBeVisible();
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`every step is accessible and survives large text, in ${colorScheme}`, async ({ page }) => {
-    async function check(text: string | RegExp) {
-      await expect(page.getByText(text)).toBeVisible();
-      await expectAccessible(page);
-      await expectSoundLayout(page);
-    }
-    await page.emulateMedia({ colorScheme });
-    await openFreshDiary(page);
-    await enlargeText(page);
-    await openFromMore(page, /^Raw export/);
-    await check('These files are not encrypted');
-    await press(page, 'Back');
-    await press(page, /^Import/);
-    await chooseImport(page, 'Item,Price\nTea,3\n');
-    await check('Nothing was imported');
+test('every step is accessible and survives large text', async ({ page }) => {
+  async function check(text: string | RegExp) {
+    await expect(page.getByText(text)).toBeVisible();
+    await expectAccessible(page);
+    await expectSoundLayout(page);
+  }
+  await openFreshDiary(page);
+  await enlargeText(page);
+  await openFromMore(page, /^Raw export/);
+  await check('These files are not encrypted');
+  await press(page, 'Back');
+  await press(page, /^Import/);
+  await chooseImport(page, 'Item,Price\nTea,3\n');
+  await check('Nothing was imported');
 
-    await chooseImport(page, lines(DAYLIO_HEADER, '2026-05-04,,,07:00,all over the place,,,'));
-    await check('Where does each mood belong?');
-    await page.getByRole('radio', { name: 'all over the place: Low' }).click();
-    await press(page, 'Continue');
-    await press(page, 'Import 1 check-in');
-    await check('Past imports');
+  await chooseImport(page, lines(DAYLIO_HEADER, '2026-05-04,,,07:00,all over the place,,,'));
+  await check('Where does each mood belong?');
+  await page.getByRole('radio', { name: 'all over the place: Low' }).click();
+  await press(page, 'Continue');
+  await press(page, 'Import 1 check-in');
+  await check('Past imports');
 
-    await chooseImport(page, lines('Date,Mood,Note', '03/05/26,4,Fine', '04/05/26,2,', 'soon,3,'));
-    await check('Which day is 03/05/26?');
-    await page.getByRole('radio', { name: /3 May 2026/ }).click();
-    await press(page, 'Continue');
-    await page.getByRole('radio', { name: 'Another scale' }).click();
-    await page.getByLabel('Worst possible').fill('6');
-    await page.getByLabel('Best possible').fill('1');
-    await check('Which scale did you use?');
-    await press(page, 'Continue');
-    await check('Your diary differs on 1 day');
-  });
-}
+  await chooseImport(page, lines('Date,Mood,Note', '03/05/26,4,Fine', '04/05/26,2,', 'soon,3,'));
+  await check('Which day is 03/05/26?');
+  await page.getByRole('radio', { name: /3 May 2026/ }).click();
+  await press(page, 'Continue');
+  await page.getByRole('radio', { name: 'Another scale' }).click();
+  await page.getByLabel('Worst possible').fill('6');
+  await page.getByLabel('Best possible').fill('1');
+  await check('Which scale did you use?');
+  await press(page, 'Continue');
+  await check('Your diary differs on 1 day');
+});

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/axe';
 import { openFreshDiary } from './support/diary';
 import { enlargeText, expectSoundLayout } from './support/layout';
+import { choosePhoto, drawLabel } from './support/scan';
 import { expect, test } from './support/test';
 
 const READING = { timeout: 60_000 };
@@ -9,35 +10,9 @@ const READING = { timeout: 60_000 };
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
-/** A label on a table, tilted and half in shadow. */
-async function drawLabel(page: Page, lines: string[]) {
-  const uri = await page.evaluate((printed) => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 1200, height: 700 });
-    const pen = canvas.getContext('2d')!;
-    pen.fillStyle = '#867563';
-    pen.fillRect(0, 0, 1200, 700);
-    pen.rotate(-0.04);
-    pen.fillStyle = '#f6f2e8';
-    pen.fillRect(80, 100, 1000, 560);
-    pen.fillStyle = '#222';
-    pen.font = '40px Inter';
-    printed.forEach((line, row) => pen.fillText(line, 130, 180 + row * 80));
-    pen.fillStyle = '#0005';
-    pen.fillRect(640, 0, 700, 800);
-    return canvas.toDataURL('image/jpeg', 0.7);
-  }, lines);
-  return Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64');
-}
-
 async function openScan(page: Page) {
   await page.getByRole('tab', { name: 'Meds' }).click();
   await button(page, 'Scan prescription').click();
-}
-
-async function choose(page: Page, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose from library').click();
-  await (await chooser).setFiles({ name: 'label.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 test.slow();
@@ -45,7 +20,10 @@ test.beforeEach(({ page }) => openFreshDiary(page));
 
 test('check 5: a real image is recognised, reviewed and saved with its photo', async ({ page }) => {
   await openScan(page);
-  await choose(page, await drawLabel(page, ['Sertraline 50 mg take one daily', 'Qty: 28 tablets']));
+  await choosePhoto(
+    page,
+    await drawLabel(page, ['Sertraline 50 mg take one daily', 'Qty: 28 tablets']),
+  );
   await expect(page.getByRole('img', { name: 'Your prescription' })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Read photo').click();
@@ -76,7 +54,7 @@ test('a crop made by keyboard leaves a line out, and the review outlasts a reloa
   await expect(button(page, 'Take a photo')).toBeVisible();
   await expectSoundLayout(page);
   const lines = ['Olanzapine 2.5mg', 'One or two at night', '', '', '', 'Zopiclone 7.5 mg'];
-  await choose(page, await drawLabel(page, lines));
+  await choosePhoto(page, await drawLabel(page, lines));
   await button(page, /south east/).focus();
   for (let step = 0; step < 6; step++) await page.keyboard.press('Shift+ArrowUp');
   await button(page, 'Read photo').click();
@@ -94,13 +72,13 @@ test('a file that is no photo, a reader that fails to load and a blank label eac
   context,
 }) => {
   await openScan(page);
-  await choose(page, Buffer.from('not a picture'));
+  await choosePhoto(page, Buffer.from('not a picture'));
   await expect(page.getByText('That photo could not be opened')).toBeVisible();
 
   await context.route('**/eng.traineddata.gz', (route) => route.fulfill({ status: 503 }), {
     times: 1,
   });
-  await choose(page, await drawLabel(page, []));
+  await choosePhoto(page, await drawLabel(page, []));
   await button(page, 'Read photo').click();
   await button(page, 'Try again').click(READING);
   await expect(page.getByText('No medication text found — enter manually')).toBeVisible(READING);

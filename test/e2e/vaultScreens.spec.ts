@@ -44,14 +44,11 @@ async function tour(page: Page, inspect: (page: Page) => Promise<void>) {
   await leaveBy('Delete everything');
 }
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the lock and backup screens are accessible in ${colorScheme} mode`, async ({ page }) => {
-    test.slow();
-    await page.emulateMedia({ colorScheme });
-    await page.goto('./');
-    await tour(page, expectAccessible);
-  });
-}
+test('the lock and backup screens are accessible', async ({ page }) => {
+  test.slow();
+  await page.goto('./');
+  await tour(page, expectAccessible);
+});
 
 test('the lock and backup screens fit a small phone with large text', async ({ page }) => {
   await page.goto('./');

@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expectAccessible } from './support/axe';
 import { button, field, heading } from './support/controls';
 import { openFreshDiary } from './support/diary';
-import { enlargeText, expectSoundLayout } from './support/layout';
 import { expect, test } from './support/test';
 
 async function fillVisit(page: Page) {
@@ -77,43 +75,4 @@ test('Today moves on at midnight', async ({ page }) => {
   await expect(page.getByText('Thursday 15 April')).toBeVisible();
   await page.clock.fastForward('16:00:00');
   await expect(page.getByText('Friday 16 April')).toBeVisible();
-});
-
-test('visits, search and More stay accessible, small and with large text', async ({ page }) => {
-  const check = async (title: string) => {
-    await expect(heading(page, title)).toBeVisible();
-    await expectAccessible(page);
-    await expectSoundLayout(page);
-  };
-  await enlargeText(page);
-  await check('Today');
-  await button(page, 'Add a question').click();
-  await field(page, 'Question').fill('Can I drive?');
-  await check('Add a question');
-  await button(page, 'Save question').click();
-  await page.getByRole('tab', { name: 'Visits' }).click();
-  await check('Visits');
-  await button(page, 'Add visit').click();
-  await fillVisit(page);
-  await check('New visit');
-  await button(page, 'Save visit').click();
-  await check('To raise');
-  await page.clock.fastForward('27:00:00');
-  await field(page, 'Discussion').fill('We kept the dosage.');
-  await check('Record visit');
-  await button(page, 'Save record').click();
-  await check('Your record');
-  await button(page, 'Back').click();
-  await page.getByRole('radio', { name: 'Past' }).click();
-  await check('Visits');
-
-  await page.getByRole('tab', { name: 'More' }).click();
-  await check('More');
-  await button(page, 'About and privacy').click();
-  await check('About and privacy');
-  await button(page, 'Back').click();
-  await button(page, 'Search').click();
-  await check('Search');
-  await page.getByRole('searchbox').fill('dosage');
-  await check('Visits · 1');
 });

@@ -5,7 +5,7 @@ import type { EpochMs } from '@/domain/time/wallClock';
 import { z } from '@/domain/zod';
 import type { CryptoProvider } from '@/ports/crypto';
 import { type RowName, toJsonBytes } from '../storage/catalog';
-import { inBatches } from '../vault/table';
+import { inBatches } from '@/domain/lists';
 import { type BackupSink, type BackupSource, chunkReader, chunkWriter, parseOr } from './envelope';
 import type { BackupKey } from './state';
 

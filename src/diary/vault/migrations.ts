@@ -1,5 +1,5 @@
 import type { SealedArea } from './sealedArea';
-import { inBatches } from './table';
+import { inBatches } from '@/domain/lists';
 
 /** Takes one opened row to the next format. A row that needs no change is returned as it is. */
 export type Migration = (row: Uint8Array) => Uint8Array;

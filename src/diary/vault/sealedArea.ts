@@ -1,8 +1,9 @@
+import { inBatches } from '@/domain/lists';
 import type { VaultPorts } from '@/ports/vault';
 import { DiaryClosedError } from '../storage/Diary';
 import type { RowId, SealedRows } from '../storage/sealedRows';
 import type { Cipher } from './cipher';
-import { inBatches, type Table, tableOf } from './table';
+import { type Table, tableOf } from './table';
 
 /** On a phone AES runs on the thread that draws, so it gets a pause between batches. */
 const ROWS_PER_BATCH = 64;

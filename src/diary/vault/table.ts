@@ -1,3 +1,4 @@
+import { inBatches } from '@/domain/lists';
 import { hex } from '@scure/base';
 import type { Connection, Database, SqlValue } from '@/ports/database';
 import { createQueue } from '../queue';
@@ -21,12 +22,6 @@ export interface Change {
   /** Other areas to delete whole. */
   drop?: readonly string[];
   format?: number;
-}
-
-export function inBatches<Item>(items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, batch) =>
-    items.slice(batch * size, (batch + 1) * size),
-  );
 }
 
 const marks = (items: readonly unknown[], mark = '?') => items.map(() => mark).join();

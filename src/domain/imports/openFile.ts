@@ -1,7 +1,7 @@
+import { ensureString } from 'ensure-string';
 import { Refusal } from '../refusal';
 import { asHeading, findHeader, type Header } from './file/headings';
 import { readRows, type Row } from './file/rows';
-import { decodeText } from './file/text';
 import { isZip, unzip } from './file/zip';
 import { bearable } from './formats/bearable';
 import { daylio } from './formats/daylio';
@@ -51,7 +51,7 @@ async function openTable(text: string, header: Header, pace: Pace): Promise<Sour
 
 async function openText(bytes: Uint8Array, zone: string, pace: Pace) {
   await pace(0);
-  const text = decodeText(bytes);
+  const text = ensureString(bytes);
   if (JSON_START.test(text)) return openJson(parseJson(text), zone, pace);
   const header = findHeader(text, TABLE_FORMATS);
   return header && openTable(text, header, pace);

@@ -8,7 +8,7 @@ import { ascending } from '../order';
 import type { History } from '../records';
 import type { DayRange } from '../time/days';
 import type { Now } from '../time/wallClock';
-import { groupBy } from './groupBy';
+import { groupBy } from '../lists';
 
 /** One medication over a range of days. */
 export interface Course {

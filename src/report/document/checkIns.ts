@@ -1,5 +1,5 @@
 import type { CheckIn } from '@/domain/checkIns/schema';
-import { groupBy } from '@/domain/summary/groupBy';
+import { groupBy } from '@/domain/lists';
 import { hoursText, symptomWords } from '@/domain/summary/words';
 import { dotted } from '@/domain/text/words';
 import { monthOf } from '@/domain/time/days';

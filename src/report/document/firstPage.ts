@@ -1,4 +1,4 @@
-import { inBatches } from '@/domain/summary/groupBy';
+import { inBatches } from '@/domain/lists';
 import type { Painter } from '../graph/painter';
 import { html } from '../html';
 import type { Context, Density } from './context';

@@ -1,5 +1,5 @@
 import { ANSWER_NAMES, INSTRUMENTS } from '@/domain/questionnaires/instruments';
-import { groupBy } from '@/domain/summary/groupBy';
+import { groupBy } from '@/domain/lists';
 import { counted, dotted, listed } from '@/domain/text/words';
 import { dayCount } from '@/domain/time/days';
 import { VISIT_TYPE_NAMES } from '@/domain/visits/terms';

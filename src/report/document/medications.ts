@@ -2,7 +2,7 @@ import { adherenceOf } from '@/domain/doses/adherence';
 import type { Dose } from '@/domain/doses/doses';
 import { doseAmountText, doseText, scheduleText } from '@/domain/medications/words';
 import type { Course } from '@/domain/summary/courses';
-import { groupBy } from '@/domain/summary/groupBy';
+import { groupBy } from '@/domain/lists';
 import { datedChange, NO_FIGURE } from '@/domain/summary/words';
 import { counted, dotted } from '@/domain/text/words';
 import { type DayRange, daysBetween } from '@/domain/time/days';

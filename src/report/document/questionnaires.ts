@@ -7,7 +7,7 @@ import {
   QUESTIONNAIRE_KINDS,
   type QuestionnaireKind,
 } from '@/domain/questionnaires/instruments';
-import { inBatches } from '@/domain/summary/groupBy';
+import { inBatches } from '@/domain/lists';
 import type { Result } from '@/domain/summary/results';
 import { NO_FIGURE } from '@/domain/summary/words';
 import { html } from '../html';

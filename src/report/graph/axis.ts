@@ -1,4 +1,4 @@
-import { groupBy } from '@/domain/summary/groupBy';
+import { groupBy } from '@/domain/lists';
 import {
   addDays,
   type Day,

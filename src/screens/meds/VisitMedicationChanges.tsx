@@ -6,9 +6,10 @@ import { dotted } from '@/domain/text/words';
 import type { Visit } from '@/domain/visits/schema';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Columns } from '@/ui/Columns';
 import { useDialogs } from '@/ui/dialogs';
 import { ListRow } from '@/ui/ListRow';
-import { Row } from '@/ui/Row';
+import { Stack } from '@/ui/Stack';
 import { spacing } from '@/ui/theme';
 import { useNow } from '../shared/device';
 import { useRecords } from '../shared/diary';
@@ -64,17 +65,19 @@ export function VisitMedicationChanges({ visit: { id: visitId } }: { visit: Visi
               );
             }),
         )}
-        <Row style={{ paddingVertical: spacing.sm }}>
-          {actions.map((action) => (
-            <Button
-              key={action.label}
-              {...action}
-              name={`${action.label} a medication`}
-              variant="outline"
-              size="small"
-            />
-          ))}
-        </Row>
+        <Stack style={{ paddingVertical: spacing.sm }}>
+          <Columns minWidth={140} gap="sm">
+            {actions.map((action) => (
+              <Button
+                key={action.label}
+                {...action}
+                name={`${action.label} a medication`}
+                variant="outline"
+                size="small"
+              />
+            ))}
+          </Columns>
+        </Stack>
       </Card>
       {dialog}
     </>

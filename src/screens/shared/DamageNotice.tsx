@@ -10,6 +10,7 @@ const PARTS: Record<string, string> = {
   answers: 'doses',
   questionnaires: 'questionnaires',
   prescriptions: 'prescriptions',
+  photos: 'a photo',
   imports: 'imports',
   medications: 'a medication (it has no doses or reminders until you add it again)',
   visits: 'a visit',
@@ -38,7 +39,7 @@ export function DamageNotice() {
   return (
     <Banner
       title="Part of your diary is unreadable"
-      message={`Damaged on this device: ${listed(named)}. It is kept as it is, and the rest of your diary works. A backup may still hold it.`}
+      message={`Damaged: ${listed(named)}. It is kept as it is, and the rest of your diary works. An earlier backup may still hold it.`}
       actions={[
         {
           label: 'Got it',

@@ -17,6 +17,7 @@ export function VisitRow({ visit }: { visit: Visit }) {
       title={visitTitle(visit)}
       subtitle={whenAndWhat(visit, formats, now)}
       trailing={<VisitBadge visit={visit} />}
+      chevron={false}
       onPress={() => navigation.navigate('VisitDetail', { id: visit.id })}
     />
   );

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect } from './test';
 
 type Name = string | RegExp;
@@ -10,9 +10,20 @@ export const field = (page: Page, name: Name) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true });
 export const visible = (page: Page, text: Name) => page.getByText(text).filter({ visible: true });
 
-export async function openFromMore(page: Page, row: Name) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await button(page, row).click();
+const withoutPointer = new WeakSet<Page>();
+
+/** From now on, `handsOn` reaches each control of this page with the Tab key. */
+export const putPointerAway = (page: Page) => void withoutPointer.add(page);
+
+const MOST_TABS = 150;
+
+async function tabTo(target: Locator) {
+  await expect(target).toBeEnabled();
+  for (let tabs = 0; tabs < MOST_TABS; tabs++) {
+    if (await target.evaluate((element) => element === document.activeElement)) return;
+    await target.page().keyboard.press('Tab');
+  }
+  throw new Error(`The Tab key does not reach ${target}`);
 }
 
 /** What a person does, by accessible names alone. A dialog comes last in the page, so it wins. */
@@ -21,8 +32,15 @@ export function handsOn(page: Page) {
     page.getByRole(role, { name, exact: true }).last();
   return {
     control,
-    press: (name: Name, role?: Role) => control(name, role).click(),
-    fill: (label: Name, text: string) => field(page, label).last().fill(text),
+    async press(name: Name, role?: Role) {
+      if (!withoutPointer.has(page)) return control(name, role).click();
+      await tabTo(control(name, role));
+      await page.keyboard.press(role ? 'Space' : 'Enter');
+    },
+    async fill(label: Name, text: string) {
+      if (withoutPointer.has(page)) await tabTo(field(page, label).last());
+      await field(page, label).last().fill(text);
+    },
     async see(...texts: Name[]) {
       for (const text of texts) {
         const shown = page.getByText(text, { exact: true }).filter({ visible: true });
@@ -30,4 +48,10 @@ export function handsOn(page: Page) {
       }
     },
   };
+}
+
+export async function openFromMore(page: Page, row: Name) {
+  const { press } = handsOn(page);
+  await press('More', 'tab');
+  await press(row);
 }

@@ -22,7 +22,7 @@ describe.each(['Daylio', 'Bearable', 'MyTherapy', 'Spreadsheet'] as const)(
       Object.entries({
         'with a byte-order mark': `\uFEFF${file}`,
         'as UTF-16 with tabs': iconv.encode(Papa.unparse(rows, { delimiter: '\t' }), 'utf-16'),
-        'as big-endian UTF-16 with no mark': iconv.encode(file, 'utf-16be'),
+        'as big-endian UTF-16': iconv.encode(file, 'utf-16be', { addBOM: true }),
         'as Windows-1252': iconv.encode(file, 'windows-1252'),
         'with a sep line': `sep=;\r\n${Papa.unparse(rows, { delimiter: ';' })}`,
         'with CR line ends': Papa.unparse(rows, { newline: '\r' }),

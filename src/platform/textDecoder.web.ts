@@ -1,0 +1,2 @@
+// A browser's own decoder is complete.
+export {};
