@@ -9,7 +9,7 @@ const uncompiled = [
   '@react-navigation',
   '@sentry/react-native',
   'standard-navigation',
-  '@exodus/bytes',
+  '@kayahr/text-encoding',
   'ensure-string',
   'echarts',
   'zrender',

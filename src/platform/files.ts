@@ -3,6 +3,7 @@ import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-sys
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { Files, OutgoingFile } from '@/ports/files';
+import './textDecoder';
 
 const PICKED = 'DocumentPicker';
 const OUTGOING = 'Outgoing';

@@ -20,7 +20,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function MoodSlider({ label, value, onChange }: Props) {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [track, setTrack] = useState({ x: 0, width: 0 });
   const choose = (wanted: number) => {
     const score = Math.min(TOP, Math.max(1, wanted));
     if (score !== value) onChange(score);
@@ -28,7 +28,7 @@ export function MoodSlider({ label, value, onChange }: Props) {
   const up = () => choose((value ?? TOP / 2) + 1);
   const down = () => choose(value === null ? TOP / 2 : value - 1);
   const follow = ({ nativeEvent }: GestureResponderEvent) => {
-    if (width > 0) choose(Math.ceil((nativeEvent.locationX / width) * TOP));
+    if (track.width > 0) choose(Math.ceil(((nativeEvent.locationX - track.x) / track.width) * TOP));
   };
 
   return (
@@ -54,13 +54,12 @@ export function MoodSlider({ label, value, onChange }: Props) {
           Home: () => choose(1),
           End: () => choose(TOP),
         })}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderMove={follow}
         onResponderRelease={follow}
         style={styles.slider}
       >
-        <View style={styles.steps}>
+        <View style={styles.steps} onLayout={({ nativeEvent }) => setTrack(nativeEvent.layout)}>
           {MOOD_SCALE.map((score) => (
             <View key={score} style={[styles.step, score === value && styles.raised]}>
               <View style={styles.lane}>
@@ -106,6 +105,8 @@ const useStyles = makeStyles(({ colors, radii, size, spacing }) => ({
   slider: {
     cursor: 'pointer',
     userSelect: 'none',
+    // Room for the thumb at either end.
+    paddingHorizontal: withText(10),
     paddingBottom: spacing.xxs,
     borderRadius: radii.cell,
     outlineColor: colors.accent,

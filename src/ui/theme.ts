@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 import { fontFamily, fontUnits } from './textUnits';
 
 const lightColors = {
@@ -111,9 +112,24 @@ const dark = { ...light, dark: true, colors: darkColors };
 
 export type Theme = typeof light;
 
-export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? dark : light;
+const deviceTheme = () => (Appearance.getColorScheme() === 'dark' ? dark : light);
+let current = deviceTheme();
+const listeners = new Set<() => void>();
+
+Appearance.addChangeListener(() => {
+  current = deviceTheme();
+  listeners.forEach((listener) => listener());
+});
+
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }
+
+const currentTheme = () => current;
+
+/** The browser's `useColorScheme` misses a change that comes while its tab is hidden. */
+export const useTheme = (): Theme => useSyncExternalStore(subscribe, currentTheme);
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= size.wideWindow;

@@ -170,6 +170,7 @@ test('eight weeks between two visits add up the same on the screens and in the P
   const supply = `${52 - taken} left, about ${52 - taken} days`;
   await press('Visits', 'tab');
   await press(/^Outpatient clinic/);
+  await fillInPhq(page, SECOND_PHQ);
   await expect(screen).toContainText(
     `${mean(scores)}Mean mood (${span(scores)})${mean(nights)} hMean sleep${percent}Doses taken`,
   );
@@ -206,5 +207,4 @@ test('eight weeks between two visits add up the same on the screens and in the P
   }
   expect(text).toContain('We agreed to try sertraline.');
   expect(text).not.toMatch(/For my eyes only|Scared but relieved/);
-  console.log(pages);
 });

@@ -56,3 +56,13 @@ test('a dialog keeps the focus and gives it back, and errors and saves are annou
   await press('Save check-in');
   await expect(page.getByRole('status')).toHaveText('Check-in saved');
 });
+
+test('a tab that was hidden when the device turned dark comes back dark', async ({ page }) => {
+  const { press, see } = handsOn(page);
+  await openFreshDiary(page);
+  await press('Visits', 'tab');
+  await see('No visits yet');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await press('Today', 'tab');
+  await expect(page.getByText('How is your mood today?')).toHaveCSS('color', 'rgb(231, 236, 234)');
+});

@@ -58,7 +58,12 @@ async function typeEverywhere(page: Page) {
   await press('Continue with 1 of 1');
   await fillAllAnd('Save medication');
   await see('14 doses in the next 14 days');
-  await page.clock.runFor(1000);
+  await press('Back');
+  await openFromMore(page, /^Notifications/);
+  await see('Today at 08:00 · Dose');
+  await press('Back');
+  await press('Meds', 'tab');
+  await press(new RegExp(`^${MARKER}`));
   await page.clock.fastForward('00:45:00');
   await press(/^Skip, /);
   await press(/^Skipped, /);
@@ -122,6 +127,7 @@ test('check 12: a marker typed into every field is in no file, notification, log
   first.on('weberror', (event) => shown.push(String(event.error().stack)));
   first.on('request', (request) => shown.push(request.url()));
   await first.addInitScript(() => {
+    if (!isSecureContext) return;
     const { showNotification } = ServiceWorkerRegistration.prototype;
     ServiceWorkerRegistration.prototype.showNotification = function (...notification) {
       console.info(JSON.stringify(notification));
@@ -133,6 +139,7 @@ test('check 12: a marker typed into every field is in no file, notification, log
   const page = await first.newPage();
   await page.clock.install({ time: '2027-04-15T07:30Z' });
   await openFreshDiary(page);
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
   await typeEverywhere(page);
   await first.close();
 
