@@ -52,6 +52,36 @@ it('finds the right day when Taken is pressed after a flight west', async () => 
   expect(await app.timesUntil('2027-02-06T09:00')).toEqual(['2027-02-06T08:00']);
 });
 
+it('marks no dose, and says so, for a repeat that fired by a zone that the app never saw', async () => {
+  const app = await morningDose();
+  await app.close();
+  app.clock.travelTo('Asia/Kolkata');
+  await app.awayUntil('2027-02-08T08:05');
+  app.clock.travelTo('Europe/Paris');
+  await app.press('Taken');
+  expect(lastShown(app.device).request.content.title).toMatch(/^Your answer was not saved/);
+  await app.open();
+  expect((await app.answers()).entries).toEqual([]);
+});
+
+it('still reminds for a late weekly repeat that a new plan folds into a daily one', async () => {
+  const app = await reminded('2027-02-04T19:00', tablets(['08:00', '20:00']));
+  app.system.alarms.lateness = () => 30 * MINUTE_MS;
+  await app.answer('2027-02-04T20:00');
+  await app.awayUntil('2027-02-05T20:10');
+  await app.press('Taken');
+  // On an iPhone the press has opened the app, where the dose is in view.
+  expect(await app.timesUntil('2027-02-06T00:00')).toHaveLength(app.system.os === 'ios' ? 0 : 1);
+});
+
+it('never reminds for a stopped medication, even under a clock set back', async () => {
+  const app = await morningDose();
+  app.clock.passUntil('2027-02-20T12:00');
+  await app.diary.write((tx) => stopMedication(tx, app.id));
+  app.clock.setTo('2027-02-10T07:00');
+  expect(await app.timesUntil('2027-02-12T00:00')).toEqual([]);
+});
+
 it('answers only its own unanswered doses', async () => {
   const app = await morningDose();
   await app.diary.write((tx) => {

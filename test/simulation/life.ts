@@ -42,7 +42,7 @@ export async function live(
   // Inexact alarms are gathered up and fired together.
   if (isInexact) system.alarms.lateness = (at) => HOUR - ((at - start + YEAR * 2) % HOUR);
 
-  const model = new Model(end + YEAR + 250 * DAY);
+  const model = new Model(end + YEAR + 250 * DAY, () => phone.at);
   const score = new Score(model, phone, isInexact ? HOUR : 0);
   const person = new Person(phone, model, score, random);
 

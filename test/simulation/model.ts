@@ -23,6 +23,7 @@ export interface Medication {
   pausedUntil: Wall;
   /** When it was last stopped or paused by hand. Nothing before that is reminded again. */
   halted: Wall;
+  haltedAt: number;
   strengths: { from: Wall; mg: number }[];
   remindersOn: boolean;
   deleted: boolean;
@@ -60,8 +61,12 @@ export function visitReminderAt({ at, minutesBefore }: Visit, zone: string): num
   return minutesBefore === 60 ? instantOf(at, zone) - HOUR : instantOf(at - DAY, zone);
 }
 
-const wantsReminder = ({ medication, due, answer }: Dose) =>
-  !answer && medication.remindersOn && due >= medication.halted;
+function wantsReminder({ medication, due, answer }: Dose, now: number) {
+  const { remindersOn, halted, haltedAt, pausedUntil, end } = medication;
+  // Under a clock set back to before a pause that has ended, the medication is simply being taken.
+  const haltHolds = haltedAt <= now || end <= Math.max(halted, pausedUntil);
+  return !answer && remindersOn && (due >= halted || !haltHolds);
+}
 
 const isWeeklyForEver = ({ days, end, pausedUntil }: Medication) =>
   end === Infinity &&
@@ -78,7 +83,10 @@ export class Model {
   private minutes: Wall[] = [];
 
   /** Doses are written out up to `horizon`, which lies well beyond every end date. */
-  constructor(readonly horizon: Wall) {}
+  constructor(
+    readonly horizon: Wall,
+    private readonly now: () => number,
+  ) {}
 
   rewrite(medication: Medication, from: Wall) {
     const { start, entered, end, pausedUntil, times } = medication;
@@ -122,7 +130,7 @@ export class Model {
 
   /** The doses that a notification at this minute would be for. */
   waitingAt(minute: Wall): Dose[] {
-    return this.dosesAt(minute).filter(wantsReminder);
+    return this.dosesAt(minute).filter((dose) => wantsReminder(dose, this.now()));
   }
 
   /** Each minute that has a dose, from this one on. */

@@ -7,6 +7,7 @@ import type { Alarm } from '../fakes/alarms';
 import { DAY, HOUR, midnightOf, MINUTE, type Wall } from '../fakes/wallTime';
 import { checkDoses } from './diaryChecks';
 import type { Dose, Model } from './model';
+import { Violation } from './outcome';
 import type { Phone } from './phone';
 import { checkPlan, CLINIC, minuteOf } from './planChecks';
 import { dayText, newRoutine, type Scene, timeText } from './prescriptions';
@@ -51,17 +52,25 @@ export class Person {
     const { phone, model, random } = this;
     const isOnShow = () => phone.system.tray.get(alarm.request.identifier) === alarm;
     if (!isOnShow()) return;
+    // A task cut short on Android leaves its notification up, so the button is pressed again.
+    if (phone.system.os === 'android' && random.chance(3)) {
+      await phone.killDuring(random.between(0, 20), () => phone.press(alarm, button));
+    }
+    if (isOnShow()) await phone.press(alarm, button);
+    // The app may decline to guess which dose was meant, if it says so. The person then opens it.
+    const declined = phone.system.delivered.findIndex((each) => kindOf(each) === 'unsaved');
+    if (declined >= 0) {
+      if (!isAdrift(alarm, phone.zone))
+        throw new Violation('an answer lost', alarm.request.identifier);
+      phone.system.delivered.splice(declined);
+      return this.useDiary();
+    }
     const minute = minuteOf(alarm);
     if (button === 'Taken' && minute >= midnightOf(phone.wall) - 30 * DAY) {
       for (const dose of model.waitingAt(minute)) dose.answer = { outcome: 'taken', at: phone.at };
       this.uncheckedFrom = Math.min(this.uncheckedFrom, minute);
     }
 
-    // A task cut short on Android leaves its notification up, so the button is pressed again.
-    if (phone.system.os === 'android' && random.chance(3)) {
-      await phone.killDuring(random.between(0, 20), () => phone.press(alarm, button));
-    }
-    if (isOnShow()) await phone.press(alarm, button);
     if (random.chance(10)) this.echo = [alarm, button];
     await this.putPhoneAway();
   }

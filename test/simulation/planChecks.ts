@@ -1,5 +1,5 @@
 import type { Alarm } from '../fakes/alarms';
-import { DAY, instantOf, midnightOf, readWall, type Wall, wallText } from '../fakes/wallTime';
+import { DAY, HOUR, instantOf, midnightOf, readWall, type Wall, wallText } from '../fakes/wallTime';
 import { type Model, visitReminderAt, WEEK } from './model';
 import { Violation } from './outcome';
 import type { Phone } from './phone';
@@ -17,6 +17,15 @@ export const isNotice = ({ request }: Alarm) =>
 /** The minute of the doses that this firing is for. */
 export const minuteOf = ({ occurrence, request }: Alarm): Wall =>
   occurrence ?? readWall(request.identifier.split('|')[1] ?? '');
+
+/** A repeat that fired hours from its time, both by the zone that planned it and by this one. */
+export function isAdrift({ occurrence, firesAt, request }: Alarm, zone: string): boolean {
+  if (occurrence === undefined) return false;
+  return [zone, request.identifier.split('|')[3] ?? zone].every((each) => {
+    const lateBy = firesAt - instantOf(occurrence, each);
+    return lateBy < -HOUR || lateBy > 6 * HOUR;
+  });
+}
 
 export function checkWords({ request }: Alarm) {
   const text = JSON.stringify(request);

@@ -102,7 +102,7 @@ export async function prescribe(scene: Scene) {
     endDay: end === Infinity ? null : dayText(end - DAY),
   });
   const medication: Medication = {
-    ...{ id, times, days, start, end, entered: now, pausedUntil: 0, halted: 0 },
+    ...{ id, times, days, start, end, entered: now, pausedUntil: 0, halted: 0, haltedAt: 0 },
     ...{ strengths: [{ from: 0, mg: 1000 }], remindersOn: true, deleted: false, doses: [] },
   };
   if (start <= now && random.chance(15)) await planTaper(medication, scene);
@@ -168,7 +168,7 @@ const pause: Edit = async (medication, scene) => {
   await pauseMedication(scene.tx, medication.id, {
     resumeOn: until === Infinity ? null : dayText(until),
   });
-  Object.assign(medication, { pausedUntil: until, halted: scene.now });
+  Object.assign(medication, { pausedUntil: until, halted: scene.now, haltedAt: scene.tx.now.at });
 };
 
 const resume: Edit = async (medication, { tx }) => {
@@ -179,7 +179,13 @@ const resume: Edit = async (medication, { tx }) => {
 const stop: Edit = async (medication, { tx, now }) => {
   await stopMedication(tx, medication.id);
   const strengths = medication.strengths.filter(({ from }) => from <= now);
-  Object.assign(medication, { strengths, end: now, halted: now, pausedUntil: 0 });
+  Object.assign(medication, {
+    strengths,
+    end: now,
+    halted: now,
+    haltedAt: tx.now.at,
+    pausedUntil: 0,
+  });
 };
 
 const restart: Edit = async (medication, { tx }) => {

@@ -77,18 +77,18 @@ export class Reminders {
 
   /** Needs no key to the diary, and resolves only when all is stored and planned. */
   respond = async (response: ReminderResponse) => {
-    const { clock, notifier } = this.ports;
-    const now = clock.now();
+    const now = this.ports.clock.now();
     const subject = subjectOf(response, now.zone);
-    if (response.action === 'open' || subject.type !== 'dose') {
-      return this.publish({ destination: subject });
-    }
-    try {
-      const isNew = await notePress(this.lobby, response, subject.due, now);
-      if (isNew) this.publish({ receipt: response.action });
-    } catch {
-      this.publish({ receipt: 'unsaved', destination: subject });
-      return notifier.showNow('unsaved').catch(() => this.publish({ failed: true }));
+    if (response.action === 'open') return this.publish({ destination: subject });
+    if (subject.type === 'dose') {
+      try {
+        const isNew = await notePress(this.lobby, response, subject.due, now);
+        if (isNew) this.publish({ receipt: response.action });
+      } catch {
+        return this.reportUnsaved(subject);
+      }
+    } else {
+      await this.reportUnsaved(subject);
     }
     // A plan is already waiting if the press has brought the app to the front.
     await this.plan({ unattended: this.timer === undefined });
@@ -140,6 +140,11 @@ export class Reminders {
         await notifier.showNow('unplanned').catch(() => undefined);
       }
     });
+  }
+
+  private reportUnsaved(destination: Subject) {
+    this.publish({ receipt: 'unsaved', destination });
+    return this.ports.notifier.showNow('unsaved').catch(() => this.publish({ failed: true }));
   }
 
   private planSoon() {

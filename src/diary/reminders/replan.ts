@@ -1,8 +1,8 @@
+import { mayBeOnItsWay, standInsFor } from '@/domain/reminders/late';
 import {
   awaitsAnswer,
   dosesDueAt,
   MAX_SCHEDULED,
-  mayBeOnItsWay,
   planReminders,
   type Snooze,
 } from '@/domain/reminders/plan';
@@ -97,7 +97,18 @@ export async function replan(device: Device, { open, unattended }: Occasion) {
   const now = clock.now();
   const late = listed.filter(mayBeOnItsWay(timetable, snoozes, now));
   const lateSingles = late.filter((id) => !readId(id).isRepeat);
-  const plan = planReminders(timetable, snoozes, now, MAX_SCHEDULED - lateSingles.length);
+  const room = MAX_SCHEDULED - lateSingles.length;
+  let plan = planReminders(timetable, snoozes, now, room);
+  const replaced = late.filter((id) => readId(id).isRepeat && plan.every((each) => each.id !== id));
+  if (unattended && replaced.length > 0) {
+    const onShow = (await notifier.shown()).map((delivery) => subjectOf(delivery, now.zone));
+    const reminded = [
+      ...[...onShow, ...snoozes].flatMap((each) => ('due' in each ? each.due : [])),
+      ...lateSingles.map((id) => readId(id).about),
+    ];
+    const standIns = standInsFor(replaced, reminded, now);
+    plan = [...standIns, ...planReminders(timetable, snoozes, now, room - standIns.length)];
+  }
 
   const wanted = new Set([...plan.map(({ id }) => id), ...lateSingles]);
   const extras = listed.filter((id) => !wanted.has(id));

@@ -1,4 +1,3 @@
-import { GRACE_MS } from '../doses/doses';
 import { scheduledOn } from '../doses/schedule';
 import { ascending } from '../order';
 import { addDays, weekdayOf } from '../time/days';
@@ -16,7 +15,7 @@ import {
 } from '../time/wallClock';
 import { dosesAhead } from './dosesAhead';
 import { daysFrom } from './nearDays';
-import { asLastCall, NUDGE_MINUTES, readId, type Reminder, repeats, single } from './reminder';
+import { asLastCall, NUDGE_MINUTES, type Reminder, repeats, single } from './reminder';
 import type { Timetable } from './timetable';
 
 /** iOS keeps 64 requests and drops the rest without a word. */
@@ -41,7 +40,7 @@ export const dosesDueAt = ({ courses }: Timetable, due: LocalTime) =>
 export const awaitsAnswer = (timetable: Timetable, due: LocalTime) =>
   !timetable.answered.includes(due) && dosesDueAt(timetable, due).length > 0;
 
-function remindAt({ at, minutesBefore }: Timetable['visits'][number], now: Now): EpochMs {
+export function remindAt({ at, minutesBefore }: Timetable['visits'][number], now: Now): EpochMs {
   // A day before is the same time on the wall, also across a clock change.
   const day = addDays(dayOf(at), -Math.floor(minutesBefore / DAY_MINUTES));
   const sameTime = toInstant(localTime({ day, time: timeOf(at) }), now.zone);
@@ -133,23 +132,4 @@ export function planReminders(
   const last = kept.findLastIndex(({ at }) => leftOut.every((other) => at <= other.at));
   // The notice rides on the last reminder before the gap, so it takes no place of its own.
   return kept.map((reminder, index) => (index < last ? reminder : asLastCall(reminder)));
-}
-
-/** Whether a reminder's time has just passed and it is still wanted. Android may yet deliver it. */
-export function mayBeOnItsWay(timetable: Timetable, snoozes: readonly Snooze[], now: Now) {
-  const isRecent = (at: EpochMs) => at <= now.at && now.at - at < GRACE_MS;
-  const [since, minute] = [toLocalTime(now.at - GRACE_MS, now.zone), localTime(now)];
-
-  return (id: string): boolean => {
-    const { kind, about, isRepeat } = readId(id);
-    if (kind === 'visit') {
-      return timetable.visits.some((visit) => visit.id === about && isRecent(remindAt(visit, now)));
-    }
-    const due = isRepeat ? `${daysFrom(now.day, about <= now.time ? 0 : -1)}T${about}` : about;
-    const wasDue =
-      kind === 'snooze'
-        ? snoozes.some((snooze) => snooze.due === due && isRecent(snooze.until))
-        : kind === 'dose' && due <= minute && due > since;
-    return wasDue && awaitsAnswer(timetable, due);
-  };
 }

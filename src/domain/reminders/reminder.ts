@@ -55,6 +55,7 @@ export interface Delivery {
 
 export type Subject =
   | { type: 'dose'; due: LocalTime }
+  | { type: 'unknownDose' }
   | { type: 'visit'; id: string }
   | { type: 'checkIn' }
   | { type: 'app' };
@@ -105,6 +106,8 @@ export function readId(id: string) {
 
 /** A time that daylight saving skips may be delivered this much before it is due. */
 const EARLY_MS = HOUR_MS;
+/** Any later, and a repeat may as well have come early, by a zone that the app never saw. */
+const LATE_MS = 6 * HOUR_MS;
 
 function lastOccurrence(time: TimeOfDay, deliveredAt: EpochMs, zone: string) {
   const seen = nowAt(deliveredAt + EARLY_MS, zone);
@@ -122,5 +125,6 @@ export function subjectOf({ id, deliveredAt }: Delivery, zone: string): Subject 
   // After a journey, it may have fired by the clock of either end.
   const here = lastOccurrence(about, deliveredAt, zone);
   const there = plannedZone === zone ? here : lastOccurrence(about, deliveredAt, plannedZone);
-  return { type: 'dose', due: (here.offBy <= there.offBy ? here : there).due };
+  const { due, offBy } = here.offBy <= there.offBy ? here : there;
+  return offBy > LATE_MS ? { type: 'unknownDose' } : { type: 'dose', due };
 }

@@ -48,8 +48,11 @@ function timesOnly({ from, state, schedule }: Version): Version {
 
 function courseOf({ id, versions, trackedFrom }: Medication, now: Now): Timed {
   // A stop also silences the doses before it, which a snooze or a flight west could bring back.
+  // One that was never lifted holds even under a clock set back to before it.
+  const lastActive = versions.findLastIndex(({ state }) => state === 'active');
   const halt = versions.findLast(
-    ({ state, appliedAt }) => state !== 'active' && appliedAt !== null && appliedAt <= now.at,
+    ({ state, appliedAt }, index) =>
+      state !== 'active' && appliedAt !== null && (appliedAt <= now.at || index > lastActive),
   );
   const [first, ...later] = versions;
   return {

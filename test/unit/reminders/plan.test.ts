@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { scheduledOn, type Timed } from '@/domain/doses/schedule';
 import { firstVersions } from '@/domain/medications/edits';
 import type { ScheduleDays } from '@/domain/medications/schema';
+import { mayBeOnItsWay } from '@/domain/reminders/late';
 import { planReminders } from '@/domain/reminders/plan';
 import { NO_EXTRAS, type Reminder, subjectOf } from '@/domain/reminders/reminder';
 import type { Timetable } from '@/domain/reminders/timetable';
@@ -113,6 +114,16 @@ it('dates a repeat by its delivery, also when that slipped past midnight', () =>
       due: '2027-04-20T23:45',
     });
   }
+});
+
+it('does not take a dose in the skipped hour for late before it is due', () => {
+  const isLateAt = (local: string) =>
+    mayBeOnItsWay(
+      timetable([course(['01:45'])]),
+      [],
+      nowAt(at(local), zone),
+    )('dose|2028-03-26T01:45');
+  expect([isLateAt('2028-03-26T02:05'), isLateAt('2028-03-26T02:50')]).toEqual([false, true]);
 });
 
 it('fires once for each unanswered minute up to the notice, and never for another', () => {
