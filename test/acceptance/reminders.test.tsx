@@ -161,7 +161,7 @@ it('takes a dose from its reminder with no passcode, and shows it after Unlock',
 
   await leaveFor(device, 200);
   await unlock();
-  await press(/^20:00.*Taken/);
+  await press('Taken · Sertraline 50 mg');
   expect(await see('Taken 20:03')).toBeOnTheScreen();
 });
 
