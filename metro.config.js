@@ -5,11 +5,12 @@ const config = getDefaultConfig(__dirname);
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
-// tslib's `exports` entry has no default export under Metro, which leaves echarts broken.
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
+    // tslib's `exports` entry has no default export under Metro, which leaves echarts broken.
     name === 'tslib' ? { ...context, unstable_enablePackageExports: false } : context,
-    name,
+    // The same icons as plain SVG, which a browser draws much sooner.
+    platform === 'web' ? name.replace(/^lucide-react-native/, 'lucide-react') : name,
     platform,
   );
 

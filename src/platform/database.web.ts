@@ -36,7 +36,8 @@ export const database: Database = {
   returnsBlobs: false,
 
   claim(onWait) {
-    if (workerFailed) {
+    const isRetry = announceWait !== undefined;
+    if (workerFailed && isRetry) {
       // expo-sqlite's worker never recovers from a failed start.
       location.reload();
       return forever();

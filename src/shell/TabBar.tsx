@@ -4,8 +4,10 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pill from 'lucide-react-native/icons/pill';
 import Sun from 'lucide-react-native/icons/sun';
+import { useState } from 'react';
 import { View } from 'react-native';
 import type { TabParams } from '@/screens/shared/navigation';
+import { afterPaint } from '@/ui/afterPaint';
 import { Icon, type IconGlyph } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles, size } from '@/ui/theme';
@@ -21,6 +23,15 @@ const ICONS: Record<keyof TabParams, IconGlyph> = {
 
 export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & { rail: boolean }) {
   const styles = useStyles();
+  // A tab lights up as it is tapped, ahead of its screen.
+  const [tapped, setTapped] = useState<number>();
+  const open = (name: string, index: number) => {
+    setTapped(index);
+    afterPaint(() => {
+      navigation.navigate(name);
+      setTapped(undefined);
+    });
+  };
   const clearOfEdges = rail
     ? { paddingTop: insets.top + 16, paddingLeft: insets.left }
     : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
@@ -29,7 +40,7 @@ export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & 
     <View role="navigation" style={[rail ? styles.rail : styles.bar, clearOfEdges]}>
       <View role="tablist" style={!rail && styles.across}>
         {state.routes.map(({ key, name }, index) => {
-          const chosen = index === state.index;
+          const chosen = index === (tapped ?? state.index);
           const tone = chosen ? 'accent' : 'muted';
           return (
             <Touchable
@@ -39,7 +50,7 @@ export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & 
               aria-selected={chosen}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={name}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => open(name, index)}
               style={[styles.tab, rail ? styles.railTab : styles.barTab]}
             >
               <View style={[styles.pill, chosen && styles.chosen]}>

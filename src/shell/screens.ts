@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { loadPainter } from '@/report/graph/painter';
 import { backupScreens } from '@/screens/backup/routes';
 import { checkInScreens } from '@/screens/checkIn/routes';
 import { exportScreens } from '@/screens/export/routes';
@@ -52,6 +53,7 @@ export async function preloadWhenIdle(signal: AbortSignal) {
     stackScreens.get('CheckIn'),
     ...Object.values(lazyTabs),
     stackScreens.get('HelpNow'),
+    { preload: loadPainter },
   ];
   for (const screen of near) {
     await idle();

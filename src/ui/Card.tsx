@@ -5,7 +5,7 @@ import { Divider } from './Divider';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { makeStyles, spacing, type Space } from './theme';
+import { makeStyles, spaced, spacing, type Space } from './theme';
 
 interface Props extends ViewProps {
   tone?: 'plain' | 'soft';
@@ -33,7 +33,7 @@ export function Card({
   return (
     <View
       {...rest}
-      style={[styles.card, styles[tone], divided ? styles.divided : { gap: spacing[gap] }, style]}
+      style={[styles.card, styles[tone], divided ? styles.divided : spaced(gap), style]}
     >
       {title !== undefined && (
         <Row style={[divided && styles.dividedTitle, besideButton && styles.besideButton]}>

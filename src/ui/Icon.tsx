@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 
@@ -11,7 +12,7 @@ interface Props {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, tone = 'text', size }: Props) {
+export const Icon = memo(function Icon({ icon: Glyph, tone = 'text', size }: Props) {
   const theme = useTheme();
   return (
     <View aria-hidden>
@@ -22,4 +23,4 @@ export function Icon({ icon: Glyph, tone = 'text', size }: Props) {
       />
     </View>
   );
-}
+});

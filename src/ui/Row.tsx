@@ -1,5 +1,5 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { spacing, type Space } from './theme';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { aligned, spacing, stylesBy, type Space } from './theme';
 
 interface Props extends ViewProps {
   gap?: Space;
@@ -10,14 +10,19 @@ interface Props extends ViewProps {
 }
 
 export function Row({ gap = 'sm', align = 'center', justify, wrap = true, style, ...rest }: Props) {
-  const layout: FlexStyle = {
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    maxWidth: '100%',
-    columnGap: spacing[gap],
-    rowGap: spacing[gap] / 2,
-    alignItems: align,
-    justifyContent: justify,
-  };
+  const layout = [
+    wrap ? styles.wrapping : styles.row,
+    spacedAcross(gap),
+    aligned(align),
+    justified(justify),
+  ];
   return <View {...rest} style={[layout, style]} />;
 }
+
+const row = { flexDirection: 'row', maxWidth: '100%' } as const;
+const styles = StyleSheet.create({ row, wrapping: { ...row, flexWrap: 'wrap' } });
+const spacedAcross = stylesBy((gap: Space) => ({
+  columnGap: spacing[gap],
+  rowGap: spacing[gap] / 2,
+}));
+const justified = stylesBy((justifyContent: FlexStyle['justifyContent']) => ({ justifyContent }));

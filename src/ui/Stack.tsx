@@ -1,6 +1,6 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { withText } from './textUnits';
-import { spacing, type Space } from './theme';
+import { aligned, spaced, type Space } from './theme';
 
 interface Props extends ViewProps {
   gap?: Space;
@@ -13,11 +13,12 @@ export function Stack({ gap = 'md', align, grow, style, ...rest }: Props) {
   return (
     <View
       {...rest}
-      style={[
-        { gap: spacing[gap], alignItems: align, maxWidth: '100%' },
-        grow && { flexGrow: 1, flexShrink: 1, flexBasis: withText(110) },
-        style,
-      ]}
+      style={[styles.stack, spaced(gap), aligned(align), grow && styles.grow, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { maxWidth: '100%' },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: withText(110) },
+});

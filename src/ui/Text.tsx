@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { makeStyles, useTheme, type ColorName, type TextVariant } from './theme';
+import { makeStyles, stylesBy, useTheme, type ColorName, type TextVariant } from './theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -21,11 +21,13 @@ export function Text({ variant = 'body', tone = 'text', heading, align, style, .
       maxFontSizeMultiplier={LARGE.includes(variant) ? 2 : undefined}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[styles.wraps, styles[variant], { color: colors[tone], textAlign: align }, style]}
+      style={[styles.wraps, styles[variant], coloured(colors[tone]), ranged(align), style]}
     />
   );
 }
 
+const coloured = stylesBy((color: string) => ({ color }));
+const ranged = stylesBy((textAlign: Props['align']) => ({ textAlign }));
 const useStyles = makeStyles(({ type }) => ({
   ...type,
   wraps: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

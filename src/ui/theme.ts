@@ -135,6 +135,20 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= size.wideWindow;
 }
 
+/** A style for each value, made once. A browser works an inline style out again at every render. */
+export function stylesBy<Value>(build: (value: Value) => TextStyle) {
+  const made = new Map<Value, TextStyle>();
+  return (value: Value | undefined) => {
+    if (value === undefined) return undefined;
+    const style = made.get(value) ?? StyleSheet.create({ style: build(value) }).style;
+    made.set(value, style);
+    return style;
+  };
+}
+
+export const aligned = stylesBy((alignItems: TextStyle['alignItems']) => ({ alignItems }));
+export const spaced = stylesBy((gap: Space) => ({ gap: spacing[gap] }));
+
 /** Returns a hook. Each theme's sheet is built once, when it is first needed. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T) {
   const sheets = new Map<Theme, T>();

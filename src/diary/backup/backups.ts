@@ -4,6 +4,7 @@ import type { CryptoProvider } from '@/ports/crypto';
 import type { Files, OutgoingFile } from '@/ports/files';
 import { addContents, readContents, unreadableMonths } from '../storage/contents';
 import { type Diary, DiaryClosedError } from '../storage/Diary';
+import type { Transaction } from '../storage/Transaction';
 import type { Vault } from '../vault/Vault';
 import { type OnStep, readBackup, writeBackup } from './backupFile';
 import type { BackupSource } from './envelope';
@@ -12,7 +13,7 @@ import { type BackupKey, noteBackup } from './state';
 import { addToTally, NOTHING, type Tally } from './tally';
 
 /** Each commit rewrites the index and waits for the disk, and each photo held takes memory. */
-const PHOTOS_PER_COMMIT = 5;
+const CHUNKS_PER_COMMIT = 5;
 
 export interface CheckedBackup {
   file: BackupSource;
@@ -117,23 +118,25 @@ export function restore(
   onStep?: OnStep,
 ): Promise<void> {
   return vault.createDiary(lock, async (diary) => {
-    const photos: [id: string, jpeg: Uint8Array][] = [];
-    const storePhotos = () =>
-      diary.write((tx) => photos.splice(0).forEach((photo) => tx.setPhoto(...photo)));
+    const held: ((tx: Transaction) => unknown)[] = [];
+    const commit = () =>
+      diary.write(async (tx) => {
+        for (const change of held.splice(0)) await change(tx);
+      });
+    const store = (change: (typeof held)[number]) =>
+      held.push(change) === CHUNKS_PER_COMMIT && commit();
+
     const { createdAt, unreadable } = await readBackup(
       crypto,
       file,
       key,
       {
-        part: (part) => diary.write((tx) => addContents(tx, part)),
-        async photo(id, jpeg) {
-          photos.push([id, jpeg]);
-          if (photos.length === PHOTOS_PER_COMMIT) await storePhotos();
-        },
+        part: (part) => store((tx) => addContents(tx, part)),
+        photo: (id, jpeg) => store((tx) => tx.setPhoto(id, jpeg)),
       },
       onStep,
     );
-    await storePhotos();
+    await commit();
     await diary.markUnreadable(unreadable);
     await diary.write((tx) => noteBackup(tx, { key, lastAt: createdAt }));
   });

@@ -10,6 +10,8 @@ import { type Need, noteAsking, notePress, type ReminderLobby } from './inbox';
 
 /** Long enough for the screen to draw what was just saved. */
 const AFTER_FRAME_MS = 150;
+/** Leaves start-up to the first screen. A diary that opens sooner is planned for sooner. */
+const AFTER_LAUNCH_MS = 1000;
 
 export interface ReminderState {
   /** Undefined until the first plan is made. */
@@ -55,7 +57,7 @@ export class Reminders {
       lifecycle.onChange((phase) => (phase === 'active' ? this.planSoon() : void this.settle())),
       this.watchClock(),
     ];
-    this.planSoon();
+    this.planSoon(AFTER_LAUNCH_MS);
     return () => {
       stops.forEach((stop) => stop());
       this.stopTimer();
@@ -72,6 +74,7 @@ export class Reminders {
       this.planSoon();
     };
     watchFacts(diary, noteChange);
+    this.stopTimer();
     noteChange();
   }
 
@@ -147,10 +150,10 @@ export class Reminders {
     return this.ports.notifier.showNow('unsaved').catch(() => this.publish({ failed: true }));
   }
 
-  private planSoon() {
+  private planSoon(delay = AFTER_FRAME_MS) {
     // Android runs no timers in the background.
     if (this.ports.lifecycle.phase() !== 'active') return void this.plan();
-    this.timer ??= setTimeout(() => void this.plan(), AFTER_FRAME_MS);
+    this.timer ??= setTimeout(() => void this.plan(), delay);
   }
 
   private stopTimer() {

@@ -33,11 +33,6 @@ export class DiaryStore {
     this.format = formatAfter(migrations);
   }
 
-  /** Starts SQLite while the keystore is being read. The survey reports any fault. */
-  warmUp() {
-    this.table.format().catch(() => undefined);
-  }
-
   /** What the database holds, set against the diary that the key is for. It writes nothing. */
   async survey(wanted: string | undefined): Promise<'found' | 'empty' | 'another' | 'newer'> {
     if ((await this.table.format()) > this.format) return 'newer';

@@ -117,7 +117,6 @@ export class Vault {
   private async launch() {
     this.enter({ is: 'starting' });
     await this.ports.database.claim(() => this.enter({ is: 'blocked', by: 'otherTab' }));
-    this.store.warmUp();
     const record = await readKeyRecord(this.ports);
     if (record === ERASING) return this.finishErasing();
 

@@ -70,7 +70,8 @@ export function dosesIn(
     return answers.unreadable.includes(monthOf(dose.day)) ? 'unreadable' : 'missed';
   }
 
-  return eachDay(range).flatMap((day) => {
+  const all: Dose[] = [];
+  for (const day of eachDay(range)) {
     const given = answersByDay.get(day) ?? [];
     const doses = given.map((answer) => toDose(answer, answer.outcome, answer));
     for (const medication of medications) {
@@ -79,6 +80,7 @@ export function dosesIn(
         doses.push(toDose(dose, unansweredStatus(dose, medication), null));
       }
     }
-    return doses.sort(byTime);
-  });
+    all.push(...doses.sort(byTime));
+  }
+  return all;
 }

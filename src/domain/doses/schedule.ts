@@ -1,7 +1,7 @@
 import type { Medication, ScheduleDays } from '../medications/schema';
 import type { Unit } from '../medications/terms';
 import { type Day, daysBetween, weekdayOf } from '../time/days';
-import type { TimeOfDay } from '../time/wallClock';
+import { type LocalTime, timeOf, type TimeOfDay } from '../time/wallClock';
 
 /** All that the dose calculation needs. It holds no name. */
 export type Timed = Pick<Medication, 'id' | 'versions' | 'trackedFrom'>;
@@ -26,22 +26,30 @@ function isDoseDay(days: ScheduleDays, day: Day): boolean {
     : elapsed % (days.daysOn + days.daysOff) < days.daysOn;
 }
 
+const END_OF_DAY = '24:00';
+
+/** Where a moment falls in a day: at its start if earlier, and at its end if later. */
+function timeOn(day: Day, moment: LocalTime): TimeOfDay {
+  if (moment < day) return '00:00';
+  return moment.startsWith(day) ? timeOf(moment) : END_OF_DAY;
+}
+
 /** The doses that a medication's versions make due on one day. A moved time is due once. */
 export function scheduledOn(medication: Timed, day: Day): ScheduledDose[] {
   const { id: medicationId, versions, trackedFrom } = medication;
-  const dayStart = `${day}T00:00`;
   const doses: ScheduledDose[] = [];
-  let until = `${day}T24:00`;
+  const earliest = timeOn(day, trackedFrom);
+  let until = END_OF_DAY;
 
-  for (let index = versions.length - 1; until > dayStart; index--) {
+  for (let index = versions.length - 1; until > earliest; index--) {
     const version = versions[index];
     if (!version) break;
-    const { from, state, schedule, strength, unit } = version;
+    const { state, schedule, strength, unit } = version;
+    const from = timeOn(day, version.from);
     if (from >= until) continue;
     if (state === 'active' && schedule.type === 'fixed' && isDoseDay(schedule.days, day)) {
       for (const { id: slot, time, amount } of schedule.slots) {
-        const due = `${day}T${time}`;
-        if (due < from || due >= until || due < trackedFrom) continue;
+        if (time < from || time >= until || time < earliest) continue;
         if (doses.some((dose) => dose.slot === slot)) continue;
         doses.push({ medicationId, day, time, slot, strength, amount, unit });
       }

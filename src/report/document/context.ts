@@ -12,6 +12,8 @@ export interface Context {
   height: number;
   /** Dates in this day's year go without it. Absent when the range spans years. */
   plainYear: Day | undefined;
+  /** Lets the screen draw between steps. It stops the work by rejecting. */
+  pause: () => Promise<void>;
 }
 
 /** A part of page 1, with its expected height in pixels. */

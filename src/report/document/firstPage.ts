@@ -88,25 +88,30 @@ function plan(
   return { density, graph, above, below, spare: context.height - used };
 }
 
-function loosestPlan(context: Context) {
+async function loosestPlan(context: Context) {
   for (const density of DENSITIES) {
     const candidate = plan(context, density);
     if (candidate.spare >= 0) return candidate;
+    await context.pause();
   }
   return plan(context, TIGHTEST);
 }
 
-const bestPlan = (context: Context) =>
-  ADDITIONS.reduce((best, addition) => {
-    const density = { ...best.density, ...addition };
+async function bestPlan(context: Context) {
+  let best = await loosestPlan(context);
+  for (const addition of ADDITIONS) {
+    const { density, graph } = best;
     const isMore = Object.entries(addition).some(
-      ([name, value]) => value > best.density[name as keyof Density],
+      ([name, value]) => value > density[name as keyof Density],
     );
-    if (!isMore) return best;
+    if (!isMore) continue;
+    await context.pause();
     const keepsGraph = !(addition.mostLanes ?? addition.leastScoreHeight ?? addition.graphsRatings);
-    const candidate = plan(context, density, keepsGraph ? best.graph : undefined);
-    return candidate.spare >= 0 ? candidate : best;
-  }, loosestPlan(context));
+    const candidate = plan(context, { ...density, ...addition }, keepsGraph ? graph : undefined);
+    if (candidate.spare >= 0) best = candidate;
+  }
+  return best;
+}
 
 function fullGraphs(context: Context, paint: Painter) {
   return inBatches(context.summary.courses, LANES_PER_GRAPH).map((courses) => {
@@ -116,8 +121,9 @@ function fullGraphs(context: Context, paint: Painter) {
 }
 
 /** The summary, set as loosely as one page allows. The mood line takes the height that is left. */
-export function firstPage(context: Context, paint: Painter) {
-  const { density, above, below, spare } = bestPlan(context);
+export async function firstPage(context: Context, paint: Painter) {
+  const { density, above, below, spare } = await bestPlan(context);
+  await context.pause();
   const scoreHeight = Math.min(TALLEST_SCORE, density.leastScoreHeight + Math.max(0, spare) / 10);
   const graph = printedGraph(context, density, scoreHeight)?.draw(paint);
   const contents = (blocks: typeof above) => blocks.map(({ content }) => content);

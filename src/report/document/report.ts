@@ -5,7 +5,7 @@ import type { Summary } from '@/domain/summary/summary';
 import { dotted } from '@/domain/text/words';
 import type { Formats } from '@/domain/time/formats';
 import type { Painter } from '../graph/painter';
-import { type Html, html } from '../html';
+import { type Content, type Html, html } from '../html';
 import { pageOf } from '../page';
 import { checkInsSection } from './checkIns';
 import type { Context } from './context';
@@ -15,6 +15,14 @@ import { medicationsSection, triedSection } from './medications';
 import { questionnairesSection } from './questionnaires';
 import { reportStyles } from './styles';
 import { visitsSection } from './visits';
+
+const SECTIONS = [
+  visitsSection,
+  medicationsSection,
+  triedSection,
+  questionnairesSection,
+  checkInsSection,
+];
 
 interface Photo {
   prescription: Prescription;
@@ -38,28 +46,31 @@ export function photoFigure({ prescription: { day, issuedOn }, jpeg }: Photo, fo
 }
 
 /** The doctor's document: the one-page summary, then whichever sections have something to show. */
-export function reportOf(
+export async function reportOf(
   summary: Summary,
   photos: readonly Html[],
   formats: Formats,
   paint: Painter,
+  pause: Context['pause'] = async () => undefined,
 ) {
   const { from, to } = summary.range;
   const paper = paperFor(formats.locale.region);
   const context: Context = {
     summary,
     formats,
+    pause,
     ...printableArea(paper),
     plainYear: to.startsWith(from.slice(0, 4)) ? to : undefined,
   };
-  const first = firstPage(context, paint);
+  const first = await firstPage(context, paint);
+  const sections: Content[] = [];
+  for (const section of SECTIONS) {
+    await pause();
+    sections.push(section(context));
+  }
   const details = html`${[
     first.overflow,
-    visitsSection(context),
-    medicationsSection(context),
-    triedSection(context),
-    questionnairesSection(context),
-    checkInsSection(context),
+    sections,
     photos.length > 0 &&
       html`<h2>Prescription photos</h2>
         ${photos}`,

@@ -19,8 +19,9 @@ function tick({ x, width }: Period, top: number, height: number) {
 /** The days on which a dose that was due was skipped or not recorded. */
 export function lapses(frame: Frame, { doses }: Course, top: number): Band {
   const { axis, look } = frame;
-  const due = doses.filter(({ answer }) => !answer?.unscheduled);
-  const lapsed = due.filter(({ status }) => status === 'missed' || status === 'skipped');
+  const lapsed = doses.filter(
+    ({ status, answer }) => (status === 'missed' || status === 'skipped') && !answer?.unscheduled,
+  );
   if (lapsed.length === 0) return NOTHING;
 
   if (axis.dayWidth < SYMBOL_WIDTH) {

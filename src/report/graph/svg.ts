@@ -3,13 +3,16 @@
 import 'echarts/lib/chart/custom';
 import 'echarts/lib/chart/line';
 import 'echarts/lib/component/gridSimple';
-import { init, use as install } from 'echarts/core';
+import { init, setPlatformAPI, use as install } from 'echarts/core';
 import { SVGRenderer } from 'echarts/renderers';
+import { textWidth } from '../textSize';
 import type { Graph } from './layout';
 import type { Mark } from './marks';
 import { SCORES } from './plot';
 
 install(SVGRenderer);
+// Text is placed by its anchor, so an estimate will do where a canvas would have to load the font.
+setPlatformAPI({ measureText: (text) => ({ width: textWidth(text, 11) }) });
 
 /** A day this wide has room for its score inside its dot. */
 const NUMBERED_DOT_WIDTH = 12;

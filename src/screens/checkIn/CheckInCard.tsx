@@ -8,12 +8,12 @@ import { IconLine } from '@/ui/IconLine';
 import { ListRow } from '@/ui/ListRow';
 import { MoodButtons } from '@/ui/MoodButtons';
 import { MoodSwatch } from '@/ui/MoodSwatch';
-import { useNow } from '../shared/device';
+import { useToday } from '../shared/device';
 import { useHistory } from '../shared/diary';
 
 export function CheckInCard() {
   const navigation = useNavigation();
-  const { day } = useNow();
+  const day = useToday();
   const history = useHistory('checkIns', oneDay(day));
   if (!history) return null;
 

@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
 import { checkInDays } from '@/domain/checkIns/dates';
 import { noteLimit } from '@/domain/checkIns/form';
 import { Button } from '@/ui/Button';
@@ -8,14 +9,14 @@ import { FieldError } from '@/ui/FieldError';
 import { MoodSlider } from '@/ui/MoodSlider';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useToday } from '../shared/device';
 import { DraftNotice } from '../shared/DraftNotice';
 import { FormText } from '../shared/FormText';
 import { MoreCard } from './MoreCard';
 import { type CheckInFormOptions, useCheckInForm } from './useCheckInForm';
 
-export function CheckInForm(options: CheckInFormOptions) {
-  const today = useNow().day;
+export const CheckInForm = memo(function CheckInForm(options: CheckInFormOptions) {
+  const today = useToday();
   const formats = useFormats();
   const { draft, edited, values, dayError, save, remove, close } = useCheckInForm(options);
   const { form } = draft;
@@ -75,7 +76,7 @@ export function CheckInForm(options: CheckInFormOptions) {
       )}
     </Screen>
   );
-}
+});
 
 function ScoreReading({ score }: { score: number | null }) {
   if (score === null) return <Text tone="muted">Tap or slide</Text>;

@@ -11,7 +11,7 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
-import { useNow } from '../shared/device';
+import { useToday } from '../shared/device';
 import { useHistory } from '../shared/diary';
 
 const DAYS_REMEMBERED = 365;
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function SideEffects(props: Props) {
-  const history = useHistory('checkIns', lastDays(DAYS_REMEMBERED, useNow().day));
+  const history = useHistory('checkIns', lastDays(DAYS_REMEMBERED, useToday()));
   const { all, atHand } = useMemo(() => sideEffectChoices(history?.entries ?? []), [history]);
   const [browsing, setBrowsing] = useState(false);
   return (

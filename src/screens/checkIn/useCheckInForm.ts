@@ -8,7 +8,7 @@ import type { CheckIn } from '@/domain/checkIns/schema';
 import { type Day, oneDay } from '@/domain/time/days';
 import { useDialogs } from '@/ui/dialogs';
 import { useToast } from '@/ui/toast';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useToday } from '../shared/device';
 import { useDiary } from '../shared/diary';
 import type { ScreenProps } from '../shared/navigation';
 import { useDraftForm } from '../shared/useDraftForm';
@@ -25,7 +25,7 @@ export interface CheckInFormOptions {
 export function useCheckInForm({ day, score, stored, draftId }: CheckInFormOptions) {
   const navigation = useNavigation<ScreenProps<'CheckIn'>['navigation']>();
   const diary = useDiary();
-  const today = useNow().day;
+  const today = useToday();
   const formats = useFormats();
   const { confirm } = useDialogs();
   const toast = useToast();

@@ -12,7 +12,7 @@ import { DateField } from '@/ui/DateField';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useToday } from '../shared/device';
 import { useSnapshot } from '../shared/diary';
 import type { ScreenProps } from '../shared/navigation';
 import { ContentsChoices } from './ContentsChoices';
@@ -33,7 +33,7 @@ function firstDayOf({ records, shelves }: Snapshot, today: Day): Day {
 
 export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
   const formats = useFormats();
-  const today = useNow().day;
+  const today = useToday();
   const firstDay = useSnapshot((snapshot) => firstDayOf(snapshot, today));
   const { range = lastDays(30, today), contents = EXPORT_CONTENTS } = route.params ?? {};
   const problems = rangeProblems(range);

@@ -50,15 +50,19 @@ export function useReport(scope: Scope, contents: Contents, now: Now): Report | 
         if (scans.length > MOST_PHOTOS) return TOO_MANY_PHOTOS;
         if (isEmpty(summary) && scans.length === 0) return NOTHING;
 
+        const pause = async () => {
+          await ports.yieldToScreen();
+          if (signal.aborted) throw new Error('The preview is no longer wanted');
+        };
         const photos = [];
         for (const prescription of scans) {
           photos.push(
             photoFigure({ prescription, jpeg: await diary.photo(prescription.id) }, formats),
           );
-          await ports.yieldToScreen();
-          if (signal.aborted) return undefined;
+          await pause();
         }
-        return { document: reportOf(summary, photos, formats, paint), documents };
+        await pause();
+        return { document: await reportOf(summary, photos, formats, paint, pause), documents };
       },
       [summary, withPhotos, diary, ports, formats],
     ),

@@ -10,7 +10,7 @@ import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useToday } from '../shared/device';
 import { useSetting } from '../shared/diary';
 import type { ScreenProps } from '../shared/navigation';
 import { useShareDocument } from '../shared/useShareDocument';
@@ -21,7 +21,7 @@ import { useHelpRegion } from './useHelpRegion';
 export function HelpNowScreen({ navigation }: ScreenProps<'HelpNow'>) {
   const plan = useSetting('safetyPlan') ?? EMPTY_PLAN;
   const formats = useFormats();
-  const today = useNow().day;
+  const today = useToday();
   const { share, busy } = useShareDocument();
   const region = useHelpRegion();
   const parts = writtenParts(plan);

@@ -11,7 +11,7 @@ import { Divider } from '@/ui/Divider';
 import { Stack } from '@/ui/Stack';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useToday } from '../shared/device';
 import { useHistory } from '../shared/diary';
 
 const SHOWN_AT_FIRST = 2;
@@ -19,7 +19,7 @@ const SHOWN_AT_FIRST = 2;
 /** Shows nothing until a change has enough check-ins on both sides. */
 export function AroundDoseChanges({ medication }: { medication: Medication }) {
   const formats = useFormats();
-  const today = useNow().day;
+  const today = useToday();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const windows = useMemo(() => changeWindows(medication, today), [medication, today]);
   const checkIns = useHistory('checkIns', { from: windows[0]?.before.from ?? today, to: today });

@@ -6,7 +6,7 @@ import { CardSlice } from '@/ui/CardSlice';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { MoodSwatch } from '@/ui/MoodSwatch';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useToday } from '../shared/device';
 
 interface Props {
   checkIn: CheckIn;
@@ -20,7 +20,7 @@ const PREVIEW_LENGTH = 400;
 export const CheckInRow = memo(function CheckInRow({ checkIn, first, last }: Props) {
   const navigation = useNavigation();
   const { day, score, raise } = checkIn;
-  const date = useFormats().relativeDate(day, useNow().day);
+  const date = useFormats().relativeDate(day, useToday());
   const note = checkIn.note.trim().slice(0, PREVIEW_LENGTH);
   return (
     <CardSlice first={first} last={last}>

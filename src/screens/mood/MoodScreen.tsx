@@ -3,7 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { moodFigures } from '@/domain/summary/mood';
 import { moodText } from '@/domain/summary/words';
@@ -32,7 +32,7 @@ export function MoodScreen() {
   const [span, setSpan] = useState<Span>(30);
   const [withRatings, setWithRatings] = useState(false);
   const hasCheckIns = useSnapshot(({ shelves }) => shelves.checkIns.size > 0);
-  const timeline = useTimeline(span, withRatings);
+  const timeline = useTimeline(useDeferredValue(span), useDeferredValue(withRatings));
   const entries = timeline?.checkIns.entries;
   const newestFirst = useMemo(() => entries?.toReversed() ?? [], [entries]);
   const checkIn = () => navigation.navigate('CheckIn');
@@ -93,6 +93,7 @@ export function MoodScreen() {
         {...listProps}
         data={newestFirst}
         keyExtractor={({ day }) => day}
+        initialNumToRender={3}
         windowSize={5}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (

@@ -17,7 +17,7 @@ import { listProps, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useToday } from '../shared/device';
 import { useHistory } from '../shared/diary';
 import type { ScreenProps } from '../shared/navigation';
 
@@ -29,7 +29,7 @@ function scoreInWords(filled: Questionnaire) {
 
 export function QuestionnairesScreen({ navigation }: ScreenProps<'Questionnaires'>) {
   const formats = useFormats();
-  const today = useNow().day;
+  const today = useToday();
   const history = useHistory('questionnaires', ALL_DAYS);
   const newestFirst = useMemo(() => [...(history?.entries ?? [])].reverse(), [history]);
   const unreadable = history?.unreadable.map(formats.month) ?? [];

@@ -25,7 +25,7 @@ import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { useToast } from '@/ui/toast';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useToday } from '../shared/device';
 import { useHistory } from '../shared/diary';
 import type { ScreenProps } from '../shared/navigation';
 import { useWrite } from '../shared/useWrite';
@@ -33,7 +33,7 @@ import { HelpCard } from './HelpOffer';
 
 export function ResultScreen({ navigation, route }: ScreenProps<'QuestionnaireResult'>) {
   const { id, day } = route.params;
-  const date = useFormats().longDate(day, useNow().day);
+  const date = useFormats().longDate(day, useToday());
   const { confirm } = useDialogs();
   const toast = useToast();
   const write = useWrite();

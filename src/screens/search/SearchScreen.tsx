@@ -71,6 +71,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
         {...listProps}
         data={grouped(hits)}
         keyboardDismissMode="on-drag"
+        initialNumToRender={6}
         windowSize={5}
         ListHeaderComponentStyle={{ gap: spacing.xs }}
         ListHeaderComponent={

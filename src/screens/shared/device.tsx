@@ -7,6 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import type { Day } from '@/domain/time/days';
 import { createFormats, type Formats } from '@/domain/time/formats';
 import type { Now } from '@/domain/time/wallClock';
 import type { Ports } from '@/ports';
@@ -14,6 +15,7 @@ import type { Ports } from '@/ports';
 const PortsContext = createContext<Ports | null>(null);
 const FormatsContext = createContext<Formats | null>(null);
 const NowContext = createContext<Now | null>(null);
+const TodayContext = createContext<Day | null>(null);
 const RefreshContext = createContext<(() => void) | null>(null);
 
 export function useProvided<Value>(context: Context<Value | null>): Value {
@@ -43,7 +45,9 @@ export function DeviceProvider({ ports, children }: { ports: Ports; children: Re
     <PortsContext value={ports}>
       <FormatsContext value={formats}>
         <RefreshContext value={refreshNow}>
-          <NowContext value={now}>{children}</NowContext>
+          <TodayContext value={now.day}>
+            <NowContext value={now}>{children}</NowContext>
+          </TodayContext>
         </RefreshContext>
       </FormatsContext>
     </PortsContext>
@@ -56,5 +60,8 @@ export const useFormats = () => useProvided(FormatsContext);
 
 /** Moves on each minute, on return to the app, and with each write. */
 export const useNow = () => useProvided(NowContext);
+
+/** Moves on only at midnight, so it redraws less. */
+export const useToday = () => useProvided(TodayContext);
 
 export const useRefreshNow = () => useProvided(RefreshContext);

@@ -7,13 +7,13 @@ import { CheckInCard } from '../checkIn/CheckInCard';
 import { TodayDoses } from '../meds/TodayDoses';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { DamageNotice } from '../shared/DamageNotice';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useToday } from '../shared/device';
 import { NextVisit } from './NextVisit';
 
 export function TodayScreen() {
   const navigation = useNavigation();
   const formats = useFormats();
-  const { day } = useNow();
+  const day = useToday();
 
   return (
     <Screen

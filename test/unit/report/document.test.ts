@@ -15,15 +15,15 @@ import { visitOn } from '../../support/visits';
 
 const documentOf = (...input: Parameters<typeof summaryOf>) =>
   reportOf(summaryOf(...input), [], british, toSvg);
-const textOf = (...input: Parameters<typeof summaryOf>) =>
-  documentOf(...input).html.replace(/(<style[^]*?<\/style>|<[^>]*>|\s)+/g, ' ');
+const textOf = async (...input: Parameters<typeof summaryOf>) =>
+  (await documentOf(...input)).html.replace(/(<style[^]*?<\/style>|<[^>]*>|\s)+/g, ' ');
 
 const WITH_PRIVATE = { feelingNotes: true, otherVisits: true, notes: true };
 
-it('leaves the most private words out of a summary until they are ticked', () => {
+it('leaves the most private words out of a summary until they are ticked', async () => {
   for (const words of [/Private thoughts/, /I felt rushed/, /Talking therapy/, /my father/]) {
-    expect(documentOf(typicalMonth()).html).not.toMatch(words);
-    expect(textOf(typicalMonth(), { contents: WITH_PRIVATE })).toMatch(words);
+    expect((await documentOf(typicalMonth())).html).not.toMatch(words);
+    expect(await textOf(typicalMonth(), { contents: WITH_PRIVATE })).toMatch(words);
   }
 });
 
@@ -36,14 +36,14 @@ it.each<[keyof Contents, RegExp]>([
   ['ratings', /Mean sleep|Sleep, hours|Nausea|Irritability/],
   ['questionnaires', /PHQ-9|GAD-7/],
   ['questionnaireAnswers', /Not at all|self-harm|Little interest/],
-])('shows %s nowhere in the file once it is left out', (part, words) => {
-  const htmlWith = (isIn: boolean) =>
-    documentOf(typicalMonth(), { contents: { ...WITH_PRIVATE, [part]: isIn } }).html;
-  expect(htmlWith(true)).toMatch(words);
-  expect(htmlWith(false).match(words)).toBeNull();
+])('shows %s nowhere in the file once it is left out', async (part, words) => {
+  const htmlWith = async (isIn: boolean) =>
+    (await documentOf(typicalMonth(), { contents: { ...WITH_PRIVATE, [part]: isIn } })).html;
+  expect(await htmlWith(true)).toMatch(words);
+  expect((await htmlWith(false)).match(words)).toBeNull();
 });
 
-it('lists each medication tried, with its dates, highest dose and reason for stopping', () => {
+it('lists each medication tried, with its dates, highest dose and reason for stopping', async () => {
   const lowered = versionFrom('2025-09-01', '10 mg');
   const medications = [
     medicationOf(
@@ -54,8 +54,8 @@ it('lists each medication tried, with its dates, highest dose and reason for sto
       stoppedAfter('2025-10-20', lowered, 'Felt flat'),
     ),
   ];
-  expect(textOf(diaryOf({ medications }))).not.toContain('Escitalopram');
-  expect(textOf(diaryOf({ medications }), { contents: { tried: true } })).toContain(
+  expect(await textOf(diaryOf({ medications }))).not.toContain('Escitalopram');
+  expect(await textOf(diaryOf({ medications }), { contents: { tried: true } })).toContain(
     'Escitalopram 6 Jan – 20 Oct 2025 20 mg Felt flat',
   );
 });
@@ -72,12 +72,12 @@ it('keeps the doses taken before a change at their old strength', async () => {
     answers: (await life.answers()).entries,
   });
   const range = { from: '2027-02-01', to: '2027-02-28' };
-  expect(textOf(diary, { range, now: '2027-02-14T18:05' })).toContain(
+  expect(await textOf(diary, { range, now: '2027-02-14T18:05' })).toContain(
     '50 mg · 1 tablet 1 Feb – 14 Feb 14 0 0 100% of 14',
   );
 });
 
-it('prints markup from any field as text, in the graph too, and keeps it out of the file name', () => {
+it('prints markup from any field as text, in the graph too, and keeps it out of the file name', async () => {
   const markup = '"><x-y>{a|b}';
   const version = versionFrom('2027-04-01', markup);
   const fields = ['label', 'prepNotes', 'discussion', 'feelingNote', 'nextSteps'];
@@ -87,14 +87,16 @@ it('prints markup from any field as text, in the graph too, and keeps it out of 
     visits: [visitOn('2027-04-01', typed), visitOn('2027-04-20', { label: markup })],
     checkIns: [checkInOn('2027-04-02', 5, { note: markup, sideEffects: [markup], raise: true })],
   });
-  const { html, fileName } = documentOf(diary, { contents: { ...WITH_PRIVATE, tried: true } });
+  const { html, fileName } = await documentOf(diary, {
+    contents: { ...WITH_PRIVATE, tried: true },
+  });
   expect(html).not.toContain('<x-y');
   expect(/<svg[^]*<\/svg>/.exec(html)?.[0]).toContain('&lt;x-y&gt;{a|b}');
   expect(fileName).toBe('Diary-2027-04-01-to-2027-04-15');
 });
 
-it('names a damaged month, and counts none of its days or doses as missing', () => {
-  const text = textOf(typicalMonth(), { unreadable: ['2027-03'] });
+it('names a damaged month, and counts none of its days or doses as missing', async () => {
+  const text = await textOf(typicalMonth(), { unreadable: ['2027-03'] });
   expect(text).toContain('Some entries of Mar 2027 could not be read.');
   expect(text).toContain('Days logged 12 of 15 3 days not logged 15 more unreadable');
   expect(text).toContain('All scheduled doses 39 0 3 93% of 42');

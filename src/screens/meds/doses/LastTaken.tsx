@@ -1,12 +1,12 @@
 import { takenWhenText } from '@/domain/doses/words';
 import type { Medication } from '@/domain/medications/schema';
 import { Text } from '@/ui/Text';
-import { useFormats, useNow } from '../../shared/device';
+import { useFormats, useToday } from '../../shared/device';
 import { useLastTaken } from '../hooks';
 
 export function LastTaken({ medication }: { medication: Medication }) {
   const formats = useFormats();
-  const { day } = useNow();
+  const day = useToday();
   const last = useLastTaken(medication);
   if (last === undefined) return null;
   return (

@@ -12,7 +12,7 @@ import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { useFormats, useNow } from '../../shared/device';
+import { useFormats, useNow, useToday } from '../../shared/device';
 import { useSetting } from '../../shared/diary';
 import { useWrite } from '../../shared/useWrite';
 import { useSupply, useVisitShortfall } from '../hooks';
@@ -44,7 +44,7 @@ const STEP_TITLES: Partial<Record<Change['kind'], string>> = {
 /** Tells of what was planned ahead. A change made today needs no telling. */
 export function StepNotice({ medication }: { medication: Medication }) {
   const formats = useFormats();
-  const { day } = useNow();
+  const day = useToday();
   if (dayOf(medication.trackedFrom) >= day) return null;
   const today = changesOf(medication, oneDay(day));
   const [change] = today;
