@@ -1,8 +1,8 @@
 // First, since it supplies TextDecoder and structuredClone on phones.
 import { registerRootComponent } from 'expo';
 import './src/platform/page';
-import './src/shell/warmUp';
 import './src/shell/backgroundTasks';
+import { giveDatabaseHeadStart } from './src/shell/headStart';
 import { Root } from './src/shell/Root';
 
-registerRootComponent(Root);
+giveDatabaseHeadStart(() => registerRootComponent(Root));

@@ -56,12 +56,14 @@ async function formatOf(connection: Connection) {
 export class Table {
   private readonly inTurn = createQueue();
   private connection: Connection | undefined;
+  /** As read on connecting, or written since. */
+  private knownFormat = 0;
 
   constructor(private readonly database: Database) {}
 
   /** Zero until a diary has been stored. */
   format(): Promise<number> {
-    return this.use(formatOf);
+    return this.use(async () => this.knownFormat);
   }
 
   async areas(): Promise<string[]> {
@@ -98,6 +100,7 @@ export class Table {
       if (several) await connection.execAsync('BEGIN IMMEDIATE');
       for (const [sql, values] of statements) await connection.runAsync(sql, values);
       if (several) await connection.execAsync('COMMIT');
+      this.knownFormat = change.format ?? this.knownFormat;
     });
   }
 
@@ -127,7 +130,8 @@ export class Table {
   private async connect() {
     const connection = (this.connection = await this.database.connect());
     await connection.execAsync(SET_UP);
-    if ((await formatOf(connection)) === 0) await connection.execAsync(CREATE);
+    this.knownFormat = await formatOf(connection);
+    if (this.knownFormat === 0) await connection.execAsync(CREATE);
     return connection;
   }
 

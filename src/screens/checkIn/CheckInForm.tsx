@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
+import { Controller } from 'react-hook-form';
 import { checkInDays } from '@/domain/checkIns/dates';
 import { noteLimit } from '@/domain/checkIns/form';
 import { Button } from '@/ui/Button';
@@ -44,7 +45,13 @@ export const CheckInForm = memo(function CheckInForm(options: CheckInFormOptions
       }
       footer={
         <>
-          <FieldError message={dayError ?? form.formState.errors.score?.message} />
+          <Controller
+            control={form.control}
+            name="score"
+            render={({ fieldState }) => (
+              <FieldError message={dayError ?? fieldState.error?.message} />
+            )}
+          />
           <Button label="Save check-in" busy={draft.saving} onPress={() => void save()} />
         </>
       }

@@ -9,6 +9,9 @@ import { usePorts } from './device';
 import { useDiary } from './diary';
 import { useAttempt } from './useWrite';
 
+/** Most saves are over sooner, and a spinner would only flash. */
+const SPINNER_AFTER_MS = 80;
+
 interface Options<Input extends FieldValues, Output> {
   /** One draft per id, such as `visit-record:<visit id>`. */
   draftId: string;
@@ -67,16 +70,18 @@ export function useDraftForm<Input extends FieldValues, Output>(options: Options
       if (isSubmitting.current) return false;
       isSubmitting.current = true;
       const outcome = { saved: false };
+      let spinner: ReturnType<typeof setTimeout> | undefined;
       try {
         await form.handleSubmit(async (values) => {
           // The form is still on screen while it slides away after a save.
           if (draft.wasSaved(form.getValues())) return;
           if (confirm && !(await confirm(values))) return;
-          setSaving(true);
+          spinner = setTimeout(() => setSaving(true), SPINNER_AFTER_MS);
           outcome.saved = await attempt(draft.save(form.getValues(), (tx) => change(tx, values)));
         })();
       } finally {
         isSubmitting.current = false;
+        clearTimeout(spinner);
         setSaving(false);
       }
       return outcome.saved;
