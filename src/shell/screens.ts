@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import { loadPainter } from '@/report/graph/painter';
 import { backupScreens } from '@/screens/backup/routes';
 import { checkInScreens } from '@/screens/checkIn/routes';
 import { exportScreens } from '@/screens/export/routes';
@@ -7,6 +6,7 @@ import { helpScreens } from '@/screens/help/routes';
 import { importScreens } from '@/screens/import/routes';
 import { lockScreens } from '@/screens/lock/routes';
 import { medsScreens } from '@/screens/meds/routes';
+import { loadMoodScreen } from '@/screens/mood/routes';
 import { moreScreens } from '@/screens/more/routes';
 import { questionnairesScreens } from '@/screens/questionnaires/routes';
 import { remindersScreens } from '@/screens/reminders/routes';
@@ -43,7 +43,7 @@ export const stackScreens = new Map(
 export const lazyTabs = {
   Visits: lazyScreen(async () => (await import('@/screens/visits/VisitsScreen')).VisitsScreen),
   Meds: lazyScreen(async () => (await import('@/screens/meds/MedsScreen')).MedsScreen),
-  Mood: lazyScreen(async () => (await import('@/screens/mood/MoodScreen')).MoodScreen),
+  Mood: lazyScreen(loadMoodScreen),
   More: lazyScreen(async () => (await import('@/screens/more/MoreScreen')).MoreScreen),
 };
 
@@ -53,7 +53,6 @@ export async function preloadWhenIdle(signal: AbortSignal) {
     stackScreens.get('CheckIn'),
     ...Object.values(lazyTabs),
     stackScreens.get('HelpNow'),
-    { preload: loadPainter },
   ];
   for (const screen of near) {
     await idle();

@@ -17,7 +17,7 @@ it('check 7: a dose with no answer for three hours is missed, and adherence show
   expect(screen.getByLabelText('Thu 15 Apr: Pending')).toBeOnTheScreen();
 
   await passUntil(life.device, '2027-04-15T11:00');
-  for (const text of ['50%', '1 taken', '0 skipped', '1 not recorded']) await see(text);
+  for (const text of ['50%', '1 taken', '0 skipped', '1 missed']) await see(text);
   expect(await life.day('2027-04-15')).toEqual(['08:00 50 mg missed']);
 });
 
@@ -142,6 +142,6 @@ it('shows the days of a damaged month as unreadable, not as missed', async () =>
   launchApp(life.device);
   await openTab('Meds');
   await press(/^Sertraline/);
-  await see('0 not recorded');
+  await see('0 missed');
   expect(screen.getByLabelText('Wed 31 Mar: Unreadable')).toBeOnTheScreen();
 });

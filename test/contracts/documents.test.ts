@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { type Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import Share from 'react-native-share';
 import { documents } from '@/platform/documents';

@@ -153,7 +153,7 @@ test('eight weeks between two visits add up the same on the screens and in the P
     month.percent,
     `${month.taken} taken`,
     `${month.skipped} skipped`,
-    `${month.missed} not recorded`,
+    `${month.missed} missed`,
     change,
   );
   const sides = { before: figures(0, RAISED_ON - 1), after: figures(RAISED_ON, RAISED_ON + 27) };
@@ -176,7 +176,7 @@ test('eight weeks between two visits add up the same on the screens and in the P
   );
   await see(
     `1 Feb – 29 Mar · ${scores.length} of ${days} days logged`,
-    `${taken} taken · ${skipped} skipped · ${missed} not recorded`,
+    `${taken} taken · ${skipped} skipped · ${missed} missed`,
     `Sertraline ${change}`,
     `Nausea ${nausea.length} days`,
     `PHQ-9: ${before} → ${after}`,

@@ -3,7 +3,7 @@ import { expectAccessible } from './support/axe';
 import { handsOn } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { enlargeText, expectSoundLayout } from './support/layout';
-import { expect, test } from './support/test';
+import { test } from './support/test';
 
 async function start(page: Page, now: string) {
   await page.clock.install({ time: new Date(`${now}Z`) });
@@ -33,7 +33,7 @@ test('checks 6 and 7: 28 doses are pending, and one left for three hours is miss
   await press(/^Buspirone/);
   await see('100%');
   await page.clock.fastForward('15:00:00');
-  for (const text of ['50%', '1 taken', '0 skipped', '1 not recorded']) await see(text);
+  for (const text of ['50%', '1 taken', '0 skipped', '1 missed']) await see(text);
 });
 
 for (const half of ['.5', '1/2', '½']) {
@@ -84,7 +84,7 @@ test('every medication screen holds a long name at 200% text', async ({ page }) 
   await press('Save steps');
   await see('Planned');
   await page.clock.fastForward('24:35:00');
-  await check('2 not recorded');
+  await check('2 missed');
   await press('See all');
   await check('Dose history');
   await press('Back');

@@ -9,7 +9,7 @@ import { checkDoses } from './diaryChecks';
 import type { Dose, Model } from './model';
 import { Violation } from './outcome';
 import type { Phone } from './phone';
-import { checkPlan, CLINIC, minuteOf } from './planChecks';
+import { checkPlan, CLINIC, isAdrift, kindOf, minuteOf } from './planChecks';
 import { dayText, newRoutine, type Scene, timeText } from './prescriptions';
 import type { Random } from './random';
 import type { Score } from './score';
@@ -62,8 +62,8 @@ export class Person {
     if (declined >= 0) {
       if (!isAdrift(alarm, phone.zone))
         throw new Violation('an answer lost', alarm.request.identifier);
-      phone.system.delivered.splice(declined);
-      return this.useDiary();
+      await this.useDiary();
+      return void phone.system.delivered.splice(declined);
     }
     const minute = minuteOf(alarm);
     if (button === 'Taken' && minute >= midnightOf(phone.wall) - 30 * DAY) {

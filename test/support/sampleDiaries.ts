@@ -35,7 +35,7 @@ export const checkInOn = (day: Day, score: number, more: Partial<CheckIn> = {}):
   ...more,
 });
 
-export const questionnaireOn = (day: Day, answers: (number | null)[]): Questionnaire => ({
+const questionnaireOn = (day: Day, answers: (number | null)[]): Questionnaire => ({
   id: `questionnaire-${day}-${answers.length}`,
   kind: answers.length === 9 ? 'phq9' : 'gad7',
   day,
@@ -84,7 +84,7 @@ export const medicationOf = (name: string, ...versions: Medication['versions']):
 });
 
 /** Every dose of the range is taken, apart from those on the listed days. */
-export function answersTo(
+function answersTo(
   medication: Medication,
   range: DayRange,
   { skipped = [], missed = [] }: { skipped?: Day[]; missed?: Day[] } = {},
@@ -99,7 +99,7 @@ export function answersTo(
     }));
 }
 
-export const takenAsNeeded = ({ id, versions }: Medication, days: Day[]): Answer[] =>
+const takenAsNeeded = ({ id, versions }: Medication, days: Day[]): Answer[] =>
   days.map((day, index) => ({
     medicationId: id,
     day,
@@ -239,7 +239,7 @@ export function crowdedDiary(dayTotal: number, medicationTotal: number): DiaryCo
     'Pins and needles in both hands at night',
     'Sweating',
   ];
-  const label = 'Community mental health team, north building, second floor (Dr. Иванова)';
+  const label = 'Community mental health team, north building, second floor (кабинет 12)';
 
   return diaryOf({
     medications,

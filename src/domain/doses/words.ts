@@ -8,12 +8,12 @@ import type { Answer } from './schema';
 export const DOSE_STATUS_NAMES: Record<DoseStatus, string> = {
   taken: 'Taken',
   skipped: 'Skipped',
-  missed: 'Not recorded',
+  missed: 'Missed',
   pending: 'Pending',
   unreadable: 'Unreadable',
 };
 
-/** "Taken 08:04", "Skipped", "Not recorded". */
+/** "Taken 08:04", "Skipped", "Missed". */
 export function doseStatusText({ status, answer }: Dose, formats: Formats): string {
   if (answer?.outcome === 'missed') return 'Missed';
   const name = DOSE_STATUS_NAMES[status];

@@ -23,7 +23,7 @@ export const ADHERENCE_NOTE =
 export const COUNT_COLUMNS = [
   ['Taken', 42, 'count'],
   ['Skipped', 54, 'count'],
-  ['Not recorded', 80, 'count'],
+  ['Missed', 50, 'count'],
   ['Adherence', 90, 'count'],
 ] as const;
 

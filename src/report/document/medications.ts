@@ -80,7 +80,7 @@ function courseEntry(context: Context, course: Course) {
         ),
       ),
       listLine('Skipped', dosesByDay(context, withStatus('skipped'))),
-      listLine('Days with a dose not recorded', runsOfDays(context, withStatus('missed'))),
+      listLine('Days with a missed dose', runsOfDays(context, withStatus('missed'))),
       listLine(isAsNeeded ? 'Taken' : 'Extra doses', dosesByDay(context, unscheduled)),
       listLine('Recorded later', later > 0 ? [counted(later, 'dose')] : []),
     ]}

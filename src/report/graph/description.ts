@@ -21,7 +21,7 @@ function courseSentence(course: Course, formats: Formats): string {
       : changes.map((change) => datedChange(change, formats).replace('→', 'to'))),
     course.isAsNeeded
       ? `${counted(unscheduled.length, 'dose')} taken`
-      : `${taken} taken, ${skipped} skipped, ${missed} not recorded`,
+      : `${taken} taken, ${skipped} skipped, ${missed} missed`,
   ].join(', ');
 }
 

@@ -16,7 +16,7 @@ function tick({ x, width }: Period, top: number, height: number) {
   return box(x - wide / 2, top, wide, height);
 }
 
-/** The days on which a dose that was due was skipped or not recorded. */
+/** The days on which a dose that was due was skipped or missed. */
 export function lapses(frame: Frame, { doses }: Course, top: number): Band {
   const { axis, look } = frame;
   const lapsed = doses.filter(
@@ -32,7 +32,7 @@ export function lapses(frame: Frame, { doses }: Course, top: number): Band {
     return {
       height: 6,
       marks: painted(ticks, { fill: look.colors.muted }),
-      key: ['Under a bar: days with a dose skipped or not recorded'],
+      key: ['Under a bar: days with a dose skipped or missed'],
     };
   }
 
@@ -47,10 +47,7 @@ export function lapses(frame: Frame, { doses }: Course, top: number): Band {
       [...missed.map(({ x }) => cross(x, y, 2.2)), ...skipped.map(({ x }) => ring(x, y, 2.3))],
       { stroke: look.colors.text, lineWidth: 1 },
     ),
-    key: [
-      ...(missed.length > 0 ? ['× not recorded'] : []),
-      ...(skipped.length > 0 ? ['○ skipped'] : []),
-    ],
+    key: [...(missed.length > 0 ? ['× missed'] : []), ...(skipped.length > 0 ? ['○ skipped'] : [])],
   };
 }
 

@@ -15,7 +15,7 @@ function courseLines(course: Course, point: MoodPoint, formats: Formats, today: 
   const extra = within(unscheduled, point).length;
   const counts = [
     skipped > 0 && `${skipped} skipped`,
-    missed > 0 && `${missed} not recorded`,
+    missed > 0 && `${missed} missed`,
     extra > 0 && `${extra} ${isAsNeeded ? 'taken as needed' : 'extra'}`,
   ].filter(Boolean);
   return [

@@ -53,7 +53,7 @@ function linesOf(summary: Summary, formats: Formats): [IconGlyph, string[]][] {
   return [
     [
       ListChecks,
-      percent === null ? [] : [`${taken} taken · ${skipped} skipped · ${missed} not recorded`],
+      percent === null ? [] : [`${taken} taken · ${skipped} skipped · ${missed} missed`],
     ],
     [Pill, latest(changes, 'changes')],
     [

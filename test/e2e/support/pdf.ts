@@ -8,11 +8,14 @@ import { button } from './controls';
 export async function openPrinted(page: Page): Promise<Page> {
   const handedOver = await page.evaluateHandle(() => ({
     html: new Promise<string>((resolve) => {
-      const listen = ({ target }: Event) => {
-        if (target instanceof HTMLIFrameElement && target.contentWindow)
-          target.contentWindow.print = () => resolve(target.srcdoc);
-      };
-      document.addEventListener('load', listen, { capture: true });
+      document.addEventListener(
+        'load',
+        ({ target }) => {
+          if (target instanceof HTMLIFrameElement && target.contentWindow)
+            target.contentWindow.print = () => resolve(target.srcdoc);
+        },
+        { capture: true },
+      );
     }),
   }));
   await button(page, 'Share PDF').click();
@@ -61,8 +64,9 @@ export const printFaults = (printed: Page) =>
     words.forEach(({ word, box, node }, index) => {
       // A line's box is taller than its letters, so only the middle counts.
       const lowest = box.bottom - box.height / 3;
-      for (let next = index + 1; next < words.length && words[next].box.top < lowest; next++) {
+      for (let next = index + 1; ; next++) {
         const other = words[next];
+        if (!other || other.box.top >= lowest) break;
         const shared = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);
         if (other.node !== node && shared > 1) faults.push(`"${word}" overlaps "${other.word}"`);
       }

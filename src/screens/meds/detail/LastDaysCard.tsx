@@ -55,7 +55,7 @@ export function LastDaysCard({ medication }: { medication: Medication }) {
           <>
             <Key mark="taken" text={`${taken} taken`} />
             <Key mark="skipped" text={`${skipped} skipped`} />
-            <Key mark="missed" text={`${missed} not recorded`} />
+            <Key mark="missed" text={`${missed} missed`} />
           </>
         )}
         {marks.includes('partly') && <Key mark="partly" text="Some taken that day" />}
