@@ -24,9 +24,20 @@ function update(tx: Transaction, id: string, changes: Partial<Visit>) {
 
 /** False when the notes have no room for it. */
 function appendQuestion(tx: Transaction, id: string, question: string): boolean {
-  const prepNotes = `${tx.get('visits', id).prepNotes.trimEnd()}\n${question}`.trim();
+  const withQuestion = (notes: string) => `${notes.trimEnd()}\n${question}`.trim();
+  const prepNotes = withQuestion(tx.get('visits', id).prepNotes);
   if (characterCount(prepNotes) > VISIT_LIMITS.prepNotes) return false;
   update(tx, id, { prepNotes });
+
+  // Saving an older draft of the notes would otherwise take the question away again.
+  const draft = tx.all('drafts').find((each) => each.id === bookingDraftId(id));
+  const drafted = draft?.values as Partial<Booking> | undefined;
+  if (draft && drafted?.prepNotes !== undefined) {
+    tx.put('drafts', {
+      ...draft,
+      values: { ...drafted, prepNotes: withQuestion(drafted.prepNotes) },
+    });
+  }
   return true;
 }
 

@@ -7,9 +7,21 @@ import { lifecycle } from './lifecycle';
 const ZONE_FRESH_MS = 1000;
 let known = { zone: 'UTC', at: -Infinity };
 
+/** Android may name a zone such as "GMT+08:00", which Intl refuses. The nearest hour stands in. */
+function usable(timeZone: string): string {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone }).format();
+    return timeZone;
+  } catch {
+    const hoursWest = Math.round(new Date().getTimezoneOffset() / 60);
+    return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+  }
+}
+
 function zoneAt(at: number): string {
   if (Math.abs(at - known.at) >= ZONE_FRESH_MS) {
-    known = { zone: getCalendars()[0].timeZone ?? known.zone, at };
+    const named = getCalendars()[0].timeZone ?? known.zone;
+    known = { zone: named === known.zone ? named : usable(named), at };
   }
   return known.zone;
 }

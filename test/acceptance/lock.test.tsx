@@ -91,8 +91,8 @@ it('offers crisis lines while locked, and takes the code from a hardware keyboar
   await press('Back');
   const catcher = screen.UNSAFE_getByType(TextInput);
   await act(async () => {
-    for (const key of [...'13x9', 'Backspace', ...'5790']) {
-      fireEvent(catcher, 'keyPress', { nativeEvent: { key } });
+    for (const text of ['1', '13', '139', '13', '135', '135790']) {
+      fireEvent.changeText(catcher, text);
     }
   });
   await see(TODAY);

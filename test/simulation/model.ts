@@ -36,7 +36,7 @@ export interface Dose {
   due: Wall;
   mg: number;
   answer?: { outcome: 'taken' | 'skipped'; at: number };
-  /** Its time was moved to later in the same day. */
+  /** Its time was moved, and another dose stands for it. */
   moved?: boolean;
 }
 
@@ -102,7 +102,10 @@ export class Model {
       if (!isDoseDay(medication, day)) continue;
       const sameDay = recent.filter(({ due }) => midnightOf(due) === day);
       for (const { key, time } of times) {
-        const due = day + time;
+        const isOvertaken = (dose: Dose) =>
+          dose.key === key && dose.due >= from && dose.due < day + DAY;
+        // Moved to a time that has gone by, today's dose keeps its old time.
+        const due = day + time < from ? (medication.doses.find(isOvertaken)?.due ?? 0) : day + time;
         if (due < Math.max(from, entered, pausedUntil) || due >= end) continue;
         if (sameDay.some((dose) => dose.answer && (dose.key === key || dose.due === due))) continue;
         kept.push({ medication, key, due, mg: strengthAt(medication, due) });
@@ -111,6 +114,14 @@ export class Model {
     const today = kept.filter(({ due }) => midnightOf(due) === midnightOf(from));
     for (const dose of today) {
       dose.moved = !dose.answer && today.some(({ key, due }) => key === dose.key && due > dose.due);
+    }
+    // Moved to just past midnight, it is not due again that night.
+    const near = kept.filter(({ due }) => Math.abs(due - from) < 2 * DAY);
+    for (const dose of near.filter(({ answer }) => !answer)) {
+      dose.moved ||= near.some(
+        ({ key, due }) =>
+          key === dose.key && due < midnightOf(dose.due) && dose.due - due < 6 * HOUR,
+      );
     }
     medication.doses = kept;
     this.index();

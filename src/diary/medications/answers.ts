@@ -9,7 +9,7 @@ import {
 import { type Dose, dosesIn } from '@/domain/doses/doses';
 import type { Answer } from '@/domain/doses/schema';
 import { amountsOf } from '@/domain/medications/regimen';
-import { currentVersion, versionAt } from '@/domain/medications/versions';
+import { versionTakenAt } from '@/domain/medications/versions';
 import { Refusal } from '@/domain/refusal';
 import { oneDay } from '@/domain/time/days';
 import { dayOf, type LocalTime, localTime, type Now, timeOf } from '@/domain/time/wallClock';
@@ -105,7 +105,7 @@ export async function logDose(
   checkTakenAt(at, tx.now);
   const medication = tx.get('medications', medicationId);
   const isEarlier = at < localTime(tx.now);
-  const version = isEarlier ? versionAt(medication, at) : currentVersion(medication, tx.now);
+  const version = versionTakenAt(medication, at, tx.now);
   const answer: Answer = {
     medicationId,
     day: dayOf(at),

@@ -137,7 +137,7 @@ export async function editMedication(
 
 /** Puts right a dose that was typed wrongly, for as long as it applied around `at`. */
 export async function correctDose(tx: Transaction, id: string, at: LocalTime, dose: TypedRegimen) {
-  const { versions, rewrite } = rewriteDose(tx.get('medications', id).versions, at, dose);
+  const { versions, rewrite } = rewriteDose(tx.get('medications', id).versions, at, dose, tx.now);
   updateMedication(tx, id, { versions });
   await rewriteAnswers(tx, id, rewrite);
 }

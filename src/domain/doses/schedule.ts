@@ -1,7 +1,7 @@
 import type { Medication, ScheduleDays } from '../medications/schema';
 import type { Unit } from '../medications/terms';
-import { type Day, daysBetween, weekdayOf } from '../time/days';
-import { type LocalTime, timeOf, type TimeOfDay } from '../time/wallClock';
+import { addDays, type Day, daysBetween, weekdayOf } from '../time/days';
+import { type LocalTime, minutesOf, timeOf, type TimeOfDay } from '../time/wallClock';
 
 /** All that the dose calculation needs. It holds no name. */
 export type Timed = Pick<Medication, 'id' | 'versions' | 'trackedFrom'>;
@@ -34,10 +34,10 @@ function timeOn(day: Day, moment: LocalTime): TimeOfDay {
   return moment.startsWith(day) ? timeOf(moment) : END_OF_DAY;
 }
 
-/** The doses that a medication's versions make due on one day. A moved time is due once. */
-export function scheduledOn(medication: Timed, day: Day): ScheduledDose[] {
-  const { id: medicationId, versions, trackedFrom } = medication;
+function dosesOn({ id: medicationId, versions, trackedFrom }: Timed, day: Day): ScheduledDose[] {
   const doses: ScheduledDose[] = [];
+  /** Their times had gone by when their version began. */
+  const passed: { dose: ScheduledDose; until: TimeOfDay }[] = [];
   const earliest = timeOn(day, trackedFrom);
   let until = END_OF_DAY;
 
@@ -47,14 +47,38 @@ export function scheduledOn(medication: Timed, day: Day): ScheduledDose[] {
     const { state, schedule, strength, unit } = version;
     const from = timeOn(day, version.from);
     if (from >= until) continue;
+
     if (state === 'active' && schedule.type === 'fixed' && isDoseDay(schedule.days, day)) {
       for (const { id: slot, time, amount } of schedule.slots) {
-        if (time < from || time >= until || time < earliest) continue;
         if (doses.some((dose) => dose.slot === slot)) continue;
-        doses.push({ medicationId, day, time, slot, strength, amount, unit });
+        const dose = { medicationId, day, time, slot, strength, amount, unit };
+        if (time < from || time < earliest) passed.push({ dose, until });
+        else if (time < until) doses.push(dose);
+        else {
+          // Moved to a time that had gone by, it keeps its old time for this one day.
+          const moved = passed.find((each) => each.dose.slot === slot && time < each.until);
+          if (moved) doses.push({ ...moved.dose, time });
+        }
       }
     }
     until = from;
   }
   return doses;
+}
+
+/** A dose moved past midnight by less than this is still that evening's dose. */
+const SAME_NIGHT = '06:00';
+
+const followsInOneNight = (evening: TimeOfDay, time: TimeOfDay) =>
+  minutesOf(END_OF_DAY) - minutesOf(evening) + minutesOf(time) < minutesOf(SAME_NIGHT);
+
+/** The doses that a medication's versions make due on one day. A moved time is due once. */
+export function scheduledOn(medication: Timed, day: Day): ScheduledDose[] {
+  const doses = dosesOn(medication, day);
+  if (doses.every(({ time }) => time >= SAME_NIGHT) || medication.versions.length === 1)
+    return doses;
+  const lastNight = dosesOn(medication, addDays(day, -1));
+  return doses.filter(({ slot, time }) =>
+    lastNight.every((earlier) => earlier.slot !== slot || !followsInOneNight(earlier.time, time)),
+  );
 }

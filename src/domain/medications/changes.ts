@@ -42,7 +42,7 @@ export function doseSize(regimen: Regimen): { value: number; measure: string } {
   return { value: tidy(share * sizes.reduce((sum, size) => sum + size, 0)), measure };
 }
 
-function isDoseChange(before: Regimen, after: Regimen): boolean {
+export function isDoseChange(before: Regimen, after: Regimen): boolean {
   const key = (regimen: Regimen) =>
     JSON.stringify([
       regimen.schedule.type,

@@ -51,6 +51,9 @@ export const withDoseOf = (dose: Regimen, { schedule }: Regimen): Regimen => ({
   schedule: mapAmounts(schedule, (amount, slotId) => amountFor(dose, slotId) ?? amount),
 });
 
+export const haveSameAmounts = (a: Regimen, { schedule }: Regimen) =>
+  haveSameDose(a, { ...a, schedule });
+
 /** Strength, unit and amounts agree. Times that only one of them has are not compared. */
 export function haveSameDose(a: Regimen, b: Regimen): boolean {
   if (a.strength !== b.strength || a.unit !== b.unit) return false;

@@ -1,7 +1,10 @@
 import { Refusal } from '../refusal';
 import type { Day } from '../time/days';
 import { dayOf, type LocalTime, localTime, type Now } from '../time/wallClock';
+import { isDoseChange } from './changes';
 import {
+  amountsOf,
+  haveSameAmounts,
   haveSameDose,
   isSameRegimen,
   toRegimen,
@@ -64,10 +67,20 @@ export function removeStep(versions: Versions, from: LocalTime): Versions {
 
 /** Where the dose of `version` began, and where the next dose does. */
 function doseRunOf(versions: Versions, version: Version) {
-  const differs = (other: Version) => !haveSameDose(other, version);
+  const differs = (other: Version) => !haveSameDose(other, version) || isDoseChange(other, version);
   const before = versions.findLastIndex((other) => other.from < version.from && differs(other));
   const next = versions.find((other) => other.from > version.from && differs(other));
   return { first: versions[before + 1] ?? version, until: next?.from ?? null };
+}
+
+/** A planned step changes one part of a dose and inherits the rest, typing slips included. */
+function withInherited(step: Version, wrong: Regimen, right: Regimen): Version {
+  return {
+    ...step,
+    strength: step.strength === wrong.strength ? right.strength : step.strength,
+    unit: step.unit === wrong.unit ? right.unit : step.unit,
+    schedule: haveSameAmounts(step, wrong) ? withDoseOf(right, step).schedule : step.schedule,
+  };
 }
 
 /** Gives the dose in force at `at` other figures: for all of its run, or from `day` on. */
@@ -75,6 +88,7 @@ export function rewriteDose(
   versions: Versions,
   at: LocalTime,
   typed: TypedRegimen,
+  now: Now,
   { day, ...note }: ChangeNote & { day?: Day } = {},
 ): { versions: Versions; rewrite: Rewrite } {
   const before = versionAt({ versions }, at);
@@ -86,15 +100,35 @@ export function rewriteDose(
 
   const moment = day !== undefined && startOf(day) > first.from ? onDay(day) : first;
   const cut = cutAt(versions, moment, note);
-  const rewritten = [cut.at, ...cut.later].map((version) =>
-    until === null || version.from < until
-      ? { ...version, ...withDoseOf(after, version) }
-      : version,
-  );
+  const correctsPlan = day === undefined && until !== null && until > localTime(now);
+  const rewritten = [cut.at, ...cut.later].map((version) => {
+    if (until === null || version.from < until)
+      return { ...version, ...withDoseOf(after, version) };
+    return correctsPlan ? withInherited(version, before, after) : version;
+  });
   return {
     versions: tidied([...cut.earlier, ...rewritten]),
     rewrite: { from: moment === versions[0] ? null : moment.from, until, before, after },
   };
+}
+
+/** A dose that is split or merged means another daily total at the old times, past or planned. */
+function checkRedivision(versions: Versions, at: LocalTime, typed: TypedRegimen, applies: Applies) {
+  const before = versionAt({ versions }, at);
+  const after = toRegimen(typed, before);
+  const added = amountsOf(after).length - amountsOf(before).length;
+  if (added === 0 || haveSameDose(before, after)) return;
+  const isMerge = added < 0 && !haveSameAmounts(before, after);
+  if (applies === 'correction' ? isMerge : applies !== 'now') {
+    throw new Refusal(
+      'A change in the number of doses a day cannot reach into the past. Let it apply from now.',
+    );
+  }
+  if (versions.some((later) => later.from > before.from && !haveSameDose(later, before))) {
+    throw new Refusal(
+      'The planned steps are for another number of doses a day. Remove them first, then plan them again.',
+    );
+  }
 }
 
 /** Only a strength, unit or amount reaches into the past. Times and days never do. */
@@ -105,13 +139,23 @@ export function editRegimen(
   { applies = 'now', ...note }: ChangeNote & { applies?: Applies },
 ): { versions: Versions; rewrite?: Rewrite } {
   const day = typeof applies === 'object' ? applies.from : undefined;
-  if (day !== undefined && day > now.day) return { versions: planStep(versions, day, typed, note) };
+  if (day !== undefined && day > now.day) {
+    checkRedivision(versions, startOf(day), typed, 'now');
+    return { versions: planStep(versions, day, typed, note) };
+  }
+  checkRedivision(versions, localTime(now), typed, applies);
 
   const current = versionAt({ versions }, localTime(now));
   const past =
     applies === 'now' || haveSameDose(current, toRegimen(typed, current))
       ? { versions }
-      : rewriteDose(versions, localTime(now), typed, day === undefined ? {} : { day, ...note });
+      : rewriteDose(
+          versions,
+          localTime(now),
+          typed,
+          now,
+          day === undefined ? {} : { day, ...note },
+        );
   // Before the start and after the end there are no doses for a new version to keep apart.
   const isIdle = current.from > localTime(now) || current.state === 'stopped';
   return {

@@ -42,6 +42,8 @@ const versionSchema = z.object({
   strength: z.string(),
   unit: z.enum(UNITS),
   schedule: scheduleSchema,
+  /** A stop that was planned as a taper's last step, and so goes when that is replaced. */
+  endsTaper: z.literal(true).optional(),
   reason: z.string().optional(),
   /** The visit where this was decided. */
   visitId: id.optional(),

@@ -1,11 +1,10 @@
 import { ascending } from '../order';
-import type { TimeOfDay } from '../time/wallClock';
+import { minutesOf, type TimeOfDay } from '../time/wallClock';
 import type { Slot } from './schema';
 
 export type TypedSlot = Omit<Slot, 'id'>;
 
 const byTime = ascending(({ time }: TypedSlot) => time);
-const minutesOf = (time: TimeOfDay) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 interface Pairing {
   distance: number;

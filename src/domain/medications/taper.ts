@@ -8,7 +8,7 @@ import { amountsOf, mapAmounts, type TypedRegimen, withDoseOf } from './regimen'
 import { editRegimen, removeStep } from './regimenEdits';
 import type { ChangeNote, Regimen } from './schema';
 import { MEDICATION_LIMITS } from './terms';
-import type { Versions } from './timeline';
+import { tidied, type Versions } from './timeline';
 import { currentVersion, startOf, versionAt } from './versions';
 
 const NO_CHANGE = 'That is the dose already.';
@@ -60,6 +60,11 @@ export function taperSteps(start: Regimen, taper: Taper, formats: Formats): Step
     throw new Refusal('The strength is not one plain figure, such as 50 mg. Change the amount.');
   }
   const figures = strength ? [strength.value] : amountsOf(start);
+  if (Math.min(...figures) < until && until < Math.max(...figures)) {
+    throw new Refusal(
+      'That would raise one of the day’s doses and lower another. Add each step singly.',
+    );
+  }
   const count = Math.max(...figures.map((from) => Math.ceil(tidy(Math.abs(until - from) / by))));
   if (!(count > 0)) throw new Refusal(NO_CHANGE);
   if (count > MEDICATION_LIMITS.steps) {
@@ -100,12 +105,18 @@ export function withSteps(versions: Versions, steps: readonly Step[], now: Now, 
       appliedAt === null && from >= startOf(first.day) && from > startOf(now.day),
   );
   let planned = replaced.reduce((rest, { from }) => removeStep(rest, from), versions);
-  if (steps.some(({ regimen }) => !regimen)) planned = setEndDay(planned, null, now);
+  if (steps.some(({ regimen }) => !regimen) || versions.at(-1)?.endsTaper) {
+    planned = setEndDay(planned, null, now);
+  }
 
   for (const { day, regimen } of steps) {
     const isToday = day === now.day;
     if (!regimen) {
-      return isToday ? stop(planned, now, note) : setEndDay(planned, addDays(day, -1), now, note);
+      if (isToday) return stop(planned, now, note);
+      const ended = setEndDay(planned, addDays(day, -1), now, note);
+      return tidied(
+        ended.map((each) => (each === ended.at(-1) ? { ...each, endsTaper: true } : each)),
+      );
     }
     const applies = isToday ? 'now' : { from: day };
     planned = editRegimen(planned, regimen, now, { ...note, applies }).versions;

@@ -18,6 +18,10 @@ export const currentVersion = ({ versions }: Pick<Medication, 'versions'>, now: 
 export const versionAt = ({ versions }: Pick<Medication, 'versions'>, at: LocalTime): Version =>
   versions.findLast((version) => version.from <= at) ?? versions[0];
 
+/** For a dose that is logged now, or for an earlier time. */
+export const versionTakenAt = (medication: Medication, at: LocalTime, now: Now): Version =>
+  at < localTime(now) ? versionAt(medication, at) : currentVersion(medication, now);
+
 export function medicationStatus(medication: Medication, now: Now): MedicationStatus {
   const version = currentVersion(medication, now);
   if (version.schedule.type === 'historyOnly') return 'history';

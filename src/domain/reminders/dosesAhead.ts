@@ -35,7 +35,7 @@ export function dosesAhead(courses: readonly Timed[], answered: ReadonlySet<Loca
     const known: TimeOfDay[][] = [];
     return {
       /** From this day on its doses recur every `period` days, or with a period of 0 are over. */
-      settled: 1 + Math.max(...[last.from, trackedFrom, firstDay].map(countTo)),
+      settled: 1 + Math.max(countTo(last.from) + 1, countTo(trackedFrom), countTo(firstDay)),
       period: pattern ? periodOf(pattern) : 0,
       stride: pattern?.type === 'interval' ? pattern.everyDays : 1,
       times: versions

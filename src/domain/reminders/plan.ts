@@ -40,7 +40,10 @@ export const dosesDueAt = ({ courses }: Timetable, due: LocalTime) =>
 export const awaitsAnswer = (timetable: Timetable, due: LocalTime) =>
   !timetable.answered.includes(due) && dosesDueAt(timetable, due).length > 0;
 
-export function remindAt({ at, minutesBefore }: Timetable['visits'][number], now: Now): EpochMs {
+export function remindAt(
+  { at, minutesBefore }: { at: LocalTime; minutesBefore: number },
+  now: Now,
+): EpochMs {
   // A day before is the same time on the wall, also across a clock change.
   const day = addDays(dayOf(at), -Math.floor(minutesBefore / DAY_MINUTES));
   const sameTime = toInstant(localTime({ day, time: timeOf(at) }), now.zone);

@@ -1,4 +1,4 @@
-import { type DayRange, lastDays } from '../time/days';
+import { ALL_DAYS, type Day, type DayRange, lastDays } from '../time/days';
 import type { Now } from '../time/wallClock';
 import type { Visit } from '../visits/schema';
 import {
@@ -16,6 +16,8 @@ export interface Scope {
   range: DayRange;
   visit?: Visit;
   previous?: Visit;
+  /** Where it lies before the range: check-ins marked since then have not had their visit yet. */
+  markedFrom?: Day;
 }
 
 const DAYS_WITHOUT_EARLIER_VISIT = 30;
@@ -39,8 +41,16 @@ export function visitScope(visits: readonly Visit[], visit: Visit | undefined, n
     ? previousVisit(visits, visit, now)
     : lastVisitOfOnlyClinician(visits, now);
   const to = visit && visit.day < now.day ? visit.day : now.day;
-  const range = previous ? { from: previous.day, to } : lastDays(DAYS_WITHOUT_EARLIER_VISIT, to);
-  return { purpose: 'visit', range, visit, previous };
+  if (previous) return { purpose: 'visit', range: { from: previous.day, to }, visit, previous };
+
+  const range = lastDays(DAYS_WITHOUT_EARLIER_VISIT, to);
+  const lastSeen = heldVisits(visits).findLast((other) => other.day < to)?.day ?? ALL_DAYS.from;
+  return {
+    purpose: 'visit',
+    range,
+    visit,
+    markedFrom: lastSeen < range.from ? lastSeen : undefined,
+  };
 }
 
 export const EARLIEST_EXPORT_DAY = '1950-01-01';

@@ -43,14 +43,14 @@ const NOTHING = { entries: [], unreadable: [] };
 
 /** The days that each history in `Sources` must cover. */
 export function rangesToRead(
-  { range, purpose }: Scope,
+  { range, purpose, markedFrom = range.from }: Scope,
   medications: readonly Medication[],
   now: Now,
 ) {
   const supply =
     purpose === 'visit' && range.to === now.day ? supplyRange(medications, now) : range;
   return {
-    checkIns: range,
+    checkIns: { ...range, from: markedFrom },
     answers: { from: supply.from < range.from ? supply.from : range.from, to: supply.to },
     questionnaires: { ...range, from: addDays(range.from, -BASELINE_DAYS) },
   };
@@ -76,7 +76,10 @@ function selectVisits(all: readonly Visit[], scope: Scope, contents: Contents) {
 
 function selectCheckIns(history: History<CheckIn>, scope: Scope, contents: Contents, now: Now) {
   if (!contents.mood) return { checkIns: NOTHING, marked: [] };
-  const all = within(history.entries, scope.range).filter(({ day }) => day <= now.day);
+  const { range, markedFrom = range.from } = scope;
+  const all = within(history.entries, { ...range, from: markedFrom }).filter(
+    ({ day }) => day <= now.day,
+  );
   const marked = new Set(
     contents.toRaise ? markedBetween(all, scope.previous, scope.visit, now.zone) : [],
   );
@@ -86,7 +89,10 @@ function selectCheckIns(history: History<CheckIn>, scope: Scope, contents: Conte
     const note = raise || contents.notes ? checkIn.note : '';
     return { ...(contents.ratings && checkIn), day, score, updatedAt, raise, note };
   });
-  return { checkIns: { ...history, entries }, marked: entries.filter(({ raise }) => raise) };
+  return {
+    checkIns: { ...history, entries: within(entries, range) },
+    marked: entries.filter(({ raise }) => raise),
+  };
 }
 
 function agendaFor({ visits, questions }: Sources, { purpose, visit }: Scope, now: Now) {

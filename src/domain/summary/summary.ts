@@ -43,6 +43,17 @@ export function summarise(selection: Selection, now: Now) {
   };
 }
 
-export const isEmpty = ({ visit, visits, agenda, checkIns, courses, results, tried }: Summary) =>
+export const isEmpty = ({
+  visit,
+  visits,
+  agenda,
+  marked,
+  checkIns,
+  courses,
+  results,
+  tried,
+}: Summary) =>
   !visit &&
-  [visits, agenda, checkIns.entries, courses, results, tried].every(({ length }) => length === 0);
+  [visits, agenda, marked, checkIns.entries, courses, results, tried].every(
+    ({ length }) => length === 0,
+  );

@@ -23,6 +23,7 @@ export const localTime = ({ day, time }: { day: Day; time: TimeOfDay }): LocalTi
   `${day}T${time}`;
 export const dayOf = (local: LocalTime): Day => local.slice(0, 10);
 export const timeOf = (local: LocalTime): TimeOfDay => local.slice(11, 16);
+export const minutesOf = (time: TimeOfDay) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 interface ZoneRules {
   reader: Intl.DateTimeFormat;

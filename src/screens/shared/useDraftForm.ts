@@ -7,7 +7,7 @@ import type { Transaction } from '@/diary/storage/Transaction';
 import { useDialogs } from '@/ui/dialogs';
 import { usePorts } from './device';
 import { useDiary } from './diary';
-import { useAttempt } from './useWrite';
+import { useIsStored } from './useWrite';
 
 /** Most saves are over sooner, and a spinner would only flash. */
 const SPINNER_AFTER_MS = 80;
@@ -27,7 +27,7 @@ export function useDraftForm<Input extends FieldValues, Output>(options: Options
   const diary = useDiary();
   const { lifecycle } = usePorts();
   const { choose } = useDialogs();
-  const attempt = useAttempt();
+  const isStored = useIsStored();
 
   const [untouched] = useState<Input>({ ...options.initial, ...options.chosen });
   const [draft] = useState(() => keepDraft(diary, options.draftId, untouched));
@@ -77,7 +77,7 @@ export function useDraftForm<Input extends FieldValues, Output>(options: Options
           if (draft.wasSaved(form.getValues())) return;
           if (confirm && !(await confirm(values))) return;
           spinner = setTimeout(() => setSaving(true), SPINNER_AFTER_MS);
-          outcome.saved = await attempt(draft.save(form.getValues(), (tx) => change(tx, values)));
+          outcome.saved = await isStored(draft.save(form.getValues(), (tx) => change(tx, values)));
         })();
       } finally {
         isSubmitting.current = false;
@@ -104,7 +104,7 @@ export function useDraftForm<Input extends FieldValues, Output>(options: Options
           { value: 'discard', label: 'Discard changes', destructive: true },
         ],
       });
-      if (choice === 'keep') return attempt(draft.write());
+      if (choice === 'keep') return isStored(draft.write());
       if (choice === 'discard') draft.drop();
       return choice !== undefined;
     },

@@ -15,7 +15,7 @@ export function reasonFor(error: unknown): string {
 }
 
 /** Resolves true when the work is stored, or false after saying why it was not. */
-export function useAttempt() {
+export function useIsStored() {
   const { alert } = useDialogs();
   return useCallback(
     async (storing: Promise<unknown>): Promise<boolean> => {
@@ -34,9 +34,9 @@ export function useAttempt() {
 /** Runs one change. Resolves true once it is committed, or false after saying why it was not. */
 export function useWrite() {
   const diary = useDiary();
-  const attempt = useAttempt();
+  const isStored = useIsStored();
   return useCallback(
-    (change: (tx: Transaction) => unknown) => attempt(diary.write(change)),
-    [diary, attempt],
+    (change: (tx: Transaction) => unknown) => isStored(diary.write(change)),
+    [diary, isStored],
   );
 }

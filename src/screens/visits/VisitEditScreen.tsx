@@ -21,6 +21,7 @@ import { DraftNotice } from '../shared/DraftNotice';
 import { FormText } from '../shared/FormText';
 import type { ScreenProps } from '../shared/navigation';
 import { useDraftForm } from '../shared/useDraftForm';
+import { LateReminderNotice } from './LateReminderNotice';
 
 const TYPES = VISIT_TYPES.map((value) => ({ value, label: VISIT_TYPE_NAMES[value] }));
 
@@ -152,6 +153,7 @@ export function VisitEditScreen({ navigation, route: { params } }: ScreenProps<'
             <Segmented label="Reminder" options={REMINDERS} value={value} onChange={onChange} />
           )}
         />
+        <LateReminderNotice control={control} />
       </Section>
     </Screen>
   );

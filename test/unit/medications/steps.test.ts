@@ -109,7 +109,7 @@ describe('a planned taper', () => {
 
   it.each([
     [0, ['08:00 100', '08:00 50', '08:00 50', '', '']],
-    [50, ['08:00 100', '08:00 50', '08:00 50', '08:00 50', '']],
+    [50, ['08:00 100', '08:00 50', '08:00 50', '08:00 50', '08:00 50']],
   ])('gives way to a new one down to %d', async (until, expected) => {
     const life = await tapering();
     const steps = taperSteps(

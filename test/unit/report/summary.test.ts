@@ -23,6 +23,12 @@ it('covers 30 days before a first visit', () => {
   );
 });
 
+it('brings a check-in marked months ago to a first visit, outside its figures', () => {
+  const checkIns = [checkInOn('2027-01-10', 2, { raise: true, note: 'Tell the doctor' })];
+  const { marked, figures } = summaryOf(diaryOf({ checkIns, visits: [visitOn('2027-05-01')] }));
+  expect([marked.map(({ note }) => note), figures.logged]).toEqual([['Tell the doctor'], 0]);
+});
+
 it('never counts an unanswered rating or night as zero', () => {
   const checkIns = [
     checkInOn('2027-04-10', 5, { sleepHours: 8, anxiety: 3 }),

@@ -11,7 +11,7 @@ import {
   periodField,
   reasonField,
 } from '@/domain/medications/typedFields';
-import { currentVersion } from '@/domain/medications/versions';
+import { currentVersion, endDayOf } from '@/domain/medications/versions';
 import { doseText, unitsText, weighedDoses } from '@/domain/medications/words';
 import { orRefusal } from '@/domain/orRefusal';
 import { Refusal } from '@/domain/refusal';
@@ -115,6 +115,8 @@ function Preview({ medication, taper }: { medication: Medication; taper: Taper }
   const start = doseBefore(medication, taper.firstDay, now);
   const steps = orRefusal(() => taperSteps(start, taper, formats));
   if (steps instanceof Refusal) return <Banner message={steps.message} />;
+  const endStays = steps.every(({ regimen }) => regimen) && !medication.versions.at(-1)?.endsTaper;
+  const endDay = endStays ? endDayOf(medication) : null;
   const replaces = medication.versions.some(({ from }) => from > start.from);
   return (
     <Card tone="soft" gap="xs">
@@ -124,6 +126,9 @@ function Preview({ medication, taper }: { medication: Medication; taper: Taper }
           <Text variant="bodyStrong">{regimen ? doseText(regimen, formats) : 'No more doses'}</Text>
         </Row>
       ))}
+      {endDay !== null && (
+        <Text variant="bodyStrong">It still ends {formats.onDate(endDay, now.day)}.</Text>
+      )}
       {replaces && (
         <Text variant="caption" tone="muted">
           These replace any steps already planned from that day on.
