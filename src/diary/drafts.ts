@@ -12,9 +12,15 @@ const isEmpty = (changes: object) => Object.keys(changes).length === 0;
 
 /**
  * Keeps a form's unsaved changes in a sealed row. Only changed fields are kept, so an old draft
- * never undoes what has happened to the rest of its record since.
+ * never undoes what has happened to the rest of its record since. What was `chosen` on the way
+ * in makes no draft by itself, but is kept with one.
  */
-export function keepDraft<Values extends object>(diary: Diary, id: string, untouched: Values) {
+export function keepDraft<Values extends object>(
+  diary: Diary,
+  id: string,
+  untouched: Values,
+  chosen: Partial<Values> = {},
+) {
   const unwritten = unwrittenByDiary.get(diary) ?? new Map<string, object>();
   unwrittenByDiary.set(diary, unwritten);
   const stored = diary.snapshot.records.drafts.find((draft) => draft.id === id);
@@ -54,7 +60,8 @@ export function keepDraft<Values extends object>(diary: Diary, id: string, untou
     wasSaved: (values: Values) => isSame(values, saved),
 
     note(values: Values) {
-      unwritten.set(id, structuredClone(changesIn(values)));
+      const changes = changesIn(values);
+      unwritten.set(id, structuredClone(isEmpty(changes) ? {} : { ...chosen, ...changes }));
       timer ??= setTimeout(flush, WRITE_AFTER_MS);
     },
 

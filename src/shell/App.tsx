@@ -11,6 +11,7 @@ import { DeviceProvider } from '@/screens/shared/device';
 import { DiaryProvider } from '@/screens/shared/diary';
 import type { Ports } from '@/ports';
 import { DialogProvider } from '@/ui/dialogs';
+import { TapShield } from '@/ui/TapShield';
 import { ToastProvider } from '@/ui/toast';
 import { type Bookmark, Navigation } from './Navigation';
 
@@ -58,6 +59,7 @@ export function App({ ports }: { ports: Ports }) {
           </ReminderService>
         </CrashBoundary>
       </DeviceProvider>
+      <TapShield />
     </SafeAreaProvider>
   );
 }

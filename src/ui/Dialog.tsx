@@ -15,6 +15,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { noteTap, raiseTapShield, TapShield } from './TapShield';
 import { Text } from './Text';
 import { makeStyles, spacing, useIsWide } from './theme';
 
@@ -36,6 +37,10 @@ export function Dialog({ title, message, onClose, closeButton = true, footer, ch
   const wide = useIsWide();
   const away = useIsAway();
   useKeyboardPutAway();
+  useLayoutEffect(() => {
+    raiseTapShield();
+    return raiseTapShield;
+  }, []);
   return (
     <Overlay label={title} onClose={onClose}>
       <View
@@ -48,6 +53,7 @@ export function Dialog({ title, message, onClose, closeButton = true, footer, ch
         style={[styles.frame, wide && styles.centred, { paddingTop: insets.top + spacing.xl }]}
       >
         <View
+          onStartShouldSetResponderCapture={noteTap}
           onAccessibilityEscape={onClose}
           style={[styles.sheet, wide && styles.card, away && styles.unseen]}
         >
@@ -78,6 +84,7 @@ export function Dialog({ title, message, onClose, closeButton = true, footer, ch
           </FormScroll>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Overlay>
   );
 }

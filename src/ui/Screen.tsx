@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useContext, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusHeading } from './focusHeading';
 import { FormScroll } from './FormScroll';
 import { PageTitle } from './PageTitle';
+import { noteTap, raiseTapShield } from './TapShield';
 import { makeStyles, size, useIsWide } from './theme';
 import { useToastArea } from './toast';
 import { TopBar, type TopBarProps } from './TopBar';
@@ -39,6 +40,7 @@ export function Screen({ scroll = true, wide, footer, children, ...bar }: Props)
   }, [inFront, setToastArea]);
 
   useEffect(placeToasts, [placeToasts]);
+  useLayoutEffect(raiseTapShield, [inFront, bar.title]);
   useEffect(() => {
     if (inFront) focusHeading(root.current);
   }, [inFront, bar.title]);
@@ -55,6 +57,7 @@ export function Screen({ scroll = true, wide, footer, children, ...bar }: Props)
     <View
       ref={root}
       role="main"
+      onStartShouldSetResponderCapture={noteTap}
       style={[
         styles.screen,
         {

@@ -189,3 +189,21 @@ it('keeps the form when the disk is full, and saves once there is room', async (
   await see('Check-in saved');
   expect(await stored()).toMatchObject([{ score: 2, note: 'hard morning' }]);
 });
+
+it('keeps an unsaved check-in for its own day, with its score', async () => {
+  const { device, stored } = await start();
+  await press('Mood 3');
+  await type(NOTE, 'Rough night');
+  await press('Close');
+  await press('Keep as a draft');
+  await passUntil(device, '2027-04-16T09:00');
+  await press('Mood 7');
+  await press('Save check-in');
+  await press(/^Unsaved check-in/);
+  await press('Save check-in');
+  await seeNo('Save check-in');
+  expect(await stored()).toMatchObject([
+    { day: TODAY, score: 3, note: 'Rough night' },
+    { day: '2027-04-16', score: 7, note: '' },
+  ]);
+});

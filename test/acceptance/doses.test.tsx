@@ -145,3 +145,29 @@ it('shows the days of a damaged month as unreadable, not as missed', async () =>
   await see('0 missed');
   expect(screen.getByLabelText('Wed 31 Mar: Unreadable')).toBeOnTheScreen();
 });
+
+it('keeps an overdue depot injection on Today until it is answered', async () => {
+  const days = { type: 'interval', everyDays: 28, firstDay: '2027-04-15' } as const;
+  const { device } = await prescribe('2027-04-15T07:00', tablets(['10:00'], { days }), {
+    name: 'Depot',
+  });
+  device.clock.passUntil('2027-04-24T09:00');
+  launchApp(device);
+  await see(/^Depot, due on Thu,? 15 Apr$/);
+  await press(/^Taken, Depot/);
+  await seeNo(/^Depot, due/);
+});
+
+it('asks for an earlier dose in the unit that applied then', async () => {
+  const life = await prescribe('2027-04-15T07:00', asNeeded(null, null));
+  life.clock.passUntil('2027-04-15T12:00');
+  await life.edit({ regimen: { ...asNeeded(null, null), unit: 'ml' } });
+  launchApp(life.device);
+  await openTab('Meds');
+  await press(/^Sertraline/);
+  await press('Log an earlier dose');
+  await see('Amount (ml)');
+  await pick('Time taken', '08:00');
+  await see('Amount (tablets)');
+  await see(/^The dose then was 25 mg/);
+});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, openTab, pick, press, see } from '../support/app';
 import { diaryWith } from '../support/filledDiary';
-import { typicalMonth } from '../support/sampleDiaries';
+import { checkInOn, diaryOf, typicalMonth } from '../support/sampleDiaries';
 
 async function sharePdf() {
   await screen.findByLabelText('PDF preview');
@@ -19,6 +19,8 @@ it('check 10: March reaches the share sheet, and an empty range has nothing to e
   expect(screen.queryByRole('button', { name: 'Share PDF' })).toBeNull();
 
   await press('Change choices');
+  await press('All', 'radio');
+  await see('22 Jan 2027');
   await press('Last month', 'radio');
   await press('Preview PDF');
   await sharePdf();
@@ -43,4 +45,12 @@ it('shares the summary from Today with what was ticked, and says when that fails
   await press('Done');
   await sharePdf();
   expect(documents.shared.map(({ html }) => html.includes('I felt rushed'))).toEqual([false, true]);
+});
+
+it('starts All on the diary’s first day', async () => {
+  launchApp((await diaryWith(diaryOf({ checkIns: [checkInOn('2026-06-24', 5)] }))).device);
+  await openTab('More');
+  await press(/^Export/);
+  await press('All', 'radio');
+  expect(await see('24 Jun 2026')).toBeOnTheScreen();
 });

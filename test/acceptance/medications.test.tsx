@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Diary } from '@/diary/storage/Diary';
-import { dosesAhead } from '@/domain/doses/upcoming';
+import { comingDoses } from '@/domain/doses/upcoming';
 import { ALL_DAYS } from '@/domain/time/days';
 import { BRITAIN, fakeDevice } from '../fakes/device';
 import {
@@ -20,7 +20,7 @@ import { prescribe, tablets } from '../support/prescribe';
 import { visitOn } from '../support/visits';
 
 const pendingIn = async (diary: Diary) =>
-  dosesAhead(
+  comingDoses(
     diary.snapshot.records.medications,
     await diary.history('answers', ALL_DAYS),
     diary.now(),
@@ -132,7 +132,7 @@ it('keeps a half-typed medication when the app is killed', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Quetiapine');
 });
 
-it('plans a taper once, and Today says when a step begins', async () => {
+it('plans a taper, says when a step begins, and asks about the rest when the dose goes back up', async () => {
   const { device } = await prescribe('2027-04-15T09:00', tablets(['08:00'], { strength: '75 mg' }));
   await openDetail(device);
   await press('Taper or titrate');
@@ -151,6 +151,17 @@ it('plans a taper once, and Today says when a step begins', async () => {
   await passUntil(device, '2027-04-30T07:30');
   await see('Sertraline: a new step begins today');
   await see('25 mg · 1 tablet');
+
+  await openTab('Meds');
+  await press(/^Sertraline/);
+  await press('Edit medication');
+  await type('Strength', '75 mg');
+  await press('Save medication');
+  expect(await screen.findByRole('button', { name: 'Save change' })).toBeDisabled();
+  await press('Cancel them', 'radio');
+  await press('Save change');
+  await see('25 → 75 mg');
+  await seeNo('Last day');
 });
 
 it('adds, removes and corrects single steps, and logs an extra dose', async () => {

@@ -19,6 +19,7 @@ import {
   type,
 } from '../support/app';
 import { openDiary } from '../support/diary';
+import { enterCode } from '../support/passcode';
 import { prescribe, tablets } from '../support/prescribe';
 import { lastShown } from '../support/reminded';
 import { visitOn } from '../support/visits';
@@ -32,9 +33,7 @@ const planned = ({ ports }: Device) => act(() => remindersOf(ports as unknown as
 const tap = ({ notifier }: Device, alarm: Alarm, button?: 'Taken') =>
   act(() => notifier.system.press(alarm, button));
 
-async function unlock() {
-  for (const digit of PASSCODE) await press(digit);
-}
+const unlock = () => enterCode(PASSCODE);
 
 async function lockedDiary() {
   const opened = await openDiary(fakeDevice({ now: '2027-02-11T19:55' }), { passcode: PASSCODE });

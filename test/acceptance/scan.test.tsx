@@ -4,8 +4,9 @@ import type { Diary } from '@/diary/storage/Diary';
 import { ALL_DAYS } from '@/domain/time/days';
 import type { Picked } from '@/ports/photos';
 import { photoOf } from '../fakes/photos';
-import { launchApp, leaveFor, openTab, press, see, seeNo, type } from '../support/app';
+import { killApp, launchApp, leaveFor, openTab, press, see, seeNo, type } from '../support/app';
 import { openDiary } from '../support/diary';
+import { enterCode } from '../support/passcode';
 
 const PASSCODE = '135790';
 const PHOTO = photoOf('the pixels of a label');
@@ -20,9 +21,7 @@ const valueOf = async (label: string) => (await screen.findByLabelText(label)).p
 const prescriptionsIn = async (diary: Diary) =>
   (await diary.history('prescriptions', ALL_DAYS)).entries;
 
-async function unlock() {
-  for (const digit of PASSCODE) await press(digit);
-}
+const unlock = () => enterCode(PASSCODE);
 
 async function openScan(text: string, { locked = false, takesSertraline = false } = {}) {
   const opened = await openDiary(undefined, locked ? { passcode: PASSCODE } : {});
@@ -32,6 +31,7 @@ async function openScan(text: string, { locked = false, takesSertraline = false 
       addMedication(tx, {
         name: 'Sertraline HCl',
         startDay: '2027-04-01',
+        endDay: '2027-04-16',
         regimen: { strength: '50 mg', unit: 'tablet', schedule: { type: 'fixed', ...schedule } },
       }),
     );
@@ -105,8 +105,10 @@ it('gives no default for an amount or schedule that was not read', async () => {
 });
 
 describe('a medication that is already active', () => {
+  const NEW_END = { state: 'stopped', from: '2027-05-13T00:00' };
+
   async function scanRepeat(strength: string) {
-    const text = `28 SERTRALINE ${strength} tablets\nTake one daily`;
+    const text = `28 SERTRALINE ${strength} tablets\nTake one daily for 28 days`;
     const opened = await openScan(text, { takesSertraline: true });
     await press('Take a photo');
     await press('Confirm SERTRALINE');
@@ -118,12 +120,12 @@ describe('a medication that is already active', () => {
     };
   }
 
-  it('takes a refill, and keeps its one schedule', async () => {
+  it('takes a refill, keeps its one schedule and ends with the new prescription', async () => {
     const saved = await scanRepeat('50mg');
     await press('Add a refill');
     await press('Save refill');
     expect(await saved()).toMatchObject([
-      { versions: [{ strength: '50 mg' }], supply: { counted: { amount: 28 } } },
+      { versions: [{ strength: '50 mg' }, NEW_END], supply: { counted: { amount: 28 } } },
     ]);
   });
 
@@ -134,7 +136,7 @@ describe('a medication that is already active', () => {
     await press(/changed/, 'radio');
     await press('Save change');
     expect(await saved()).toMatchObject([
-      { versions: [{ strength: '50 mg' }, { strength: '100 mg' }] },
+      { versions: [{ strength: '50 mg' }, { strength: '100 mg' }, NEW_END] },
     ]);
   });
 });
@@ -182,4 +184,18 @@ it('keeps nothing of a cancelled reading or an unreadable photo', async () => {
   await see('New medication');
   expect([holdsPhoto(), device.photos.lent.size]).toEqual([false, 0]);
   expect((await reopen()).snapshot.records.drafts).toEqual([]);
+});
+
+it('offers to finish a scan that was cut short', async () => {
+  const { device } = await openScan('Sertraline 50 mg take one tablet daily');
+  await press('Take a photo');
+  await press('Confirm Sertraline');
+  await press('Continue with 1 of 1');
+  await see('New medication');
+  await killApp(device);
+  launchApp(device);
+  await openTab('Meds');
+  await press(/^Finish your scan/);
+  await press('Save medication');
+  await see('Prescription photo');
 });

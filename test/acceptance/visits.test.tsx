@@ -14,16 +14,13 @@ import {
   type,
 } from '../support/app';
 import { openDiary } from '../support/diary';
+import { enterCode } from '../support/passcode';
 import { visitOn } from '../support/visits';
 
 async function withVisitToRecord(passcode?: string) {
   const opened = await openDiary(fakeDevice({ now: '2027-03-09T11:00' }), { passcode });
   await opened.diary.write((tx) => tx.put('visits', visitOn('2027-03-09')));
   return opened;
-}
-
-async function enterCode(code: string) {
-  for (const digit of code) await press(digit);
 }
 
 it('check 1: a fresh install opens to empty states with Add buttons and no samples', async () => {
@@ -144,4 +141,32 @@ it('cancels a visit, and deletes it only after asking', async () => {
   await press('Delete');
   await see('No medications or visits yet');
   expect((await reopen()).snapshot.records.visits).toEqual([]);
+});
+
+it('says when a visit is nearer than its reminder', async () => {
+  launchApp((await openDiary()).device);
+  await press('Add visit');
+  await pick('Date', '2027-04-15');
+  await pick('Time', '15:00');
+  await see(/this reminder would not come/);
+  await press('1 hour before', 'radio');
+  await seeNo(/this reminder would not come/);
+});
+
+it('keeps a question that was added while the notes had a draft', async () => {
+  const { device, diary, reopen } = await openDiary();
+  await diary.write((tx) => tx.put('visits', visitOn('2027-04-16')));
+  launchApp(device);
+  await press(/^Tomorrow/);
+  await press('Edit visit');
+  await type('Preparation notes', 'Sleep');
+  await press('Close');
+  await press('Keep as a draft');
+  await press('Add a question');
+  await type('Question', 'A rash?');
+  await press('Save question');
+  await press('Edit visit');
+  await press('Save visit');
+  await see('Visit saved');
+  expect((await reopen()).snapshot.records.visits).toMatchObject([{ prepNotes: 'Sleep\nA rash?' }]);
 });

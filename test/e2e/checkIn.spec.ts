@@ -75,3 +75,24 @@ test('large text hides no control of Unlock, Today, Check-in or Mood', async ({ 
   for (const range of ['7 days', '30 days', '90 days', 'All']) await press(range, 'radio');
   await expectSoundLayout(page);
 });
+
+test('the second half of a double tap does not change the score', async ({ page }) => {
+  const { press, see, control } = handsOn(page);
+  await page.clock.install({ time: '2027-04-15T08:02Z' });
+  await openFreshDiary(page);
+  await press('Mood 1');
+  await press('Close');
+  await page.clock.pauseAt('2027-04-15T08:30Z');
+
+  const { x, y, width, height } = (await control('Mood 3').boundingBox())!;
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await see('Very good');
+  await page.clock.runFor(200);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.resume();
+  await expect(control('Mood', 'slider')).toHaveAttribute('aria-valuenow', '3');
+
+  await page.clock.runFor(500);
+  await page.touchscreen.tap(x + width / 2 + 10, y + height / 2);
+  await expect(control('Mood', 'slider')).toHaveAttribute('aria-valuenow', '6');
+});

@@ -9,10 +9,10 @@ import {
   rewrittenAnswer,
 } from '@/domain/medications/edits';
 import type { TypedRegimen } from '@/domain/medications/regimen';
-import { removeStep, type Rewrite, rewriteDose } from '@/domain/medications/regimenEdits';
+import { type Rewrite, rewriteDose } from '@/domain/medications/regimenEdits';
 import type { ChangeNote, Medication, Regimen } from '@/domain/medications/schema';
 import { countedSupply } from '@/domain/medications/supply';
-import { type Step, withDoseFrom, withSteps } from '@/domain/medications/taper';
+import { type Step, withDoseFrom, withoutStep, withSteps } from '@/domain/medications/taper';
 import {
   caughtUp,
   CLOCK_BEHIND,
@@ -20,7 +20,7 @@ import {
   type Versions,
   wasMadeLater,
 } from '@/domain/medications/timeline';
-import { isCurrent, medicationStatus, startDayOf } from '@/domain/medications/versions';
+import { endDayOf, isCurrent, medicationStatus, startDayOf } from '@/domain/medications/versions';
 import { Refusal } from '@/domain/refusal';
 import { addDays, ALL_DAYS, type Day, type DayRange } from '@/domain/time/days';
 import { dayOf, type LocalTime, localTime, type Now } from '@/domain/time/wallClock';
@@ -135,6 +135,10 @@ export async function editMedication(
   if (edit.supply !== undefined) await countSupply(tx, id, edit.supply);
 }
 
+export async function moveLastDay(tx: Transaction, id: string, endDay: Day | null) {
+  if (endDay !== endDayOf(tx.get('medications', id))) await editMedication(tx, id, { endDay });
+}
+
 /** Puts right a dose that was typed wrongly, for as long as it applied around `at`. */
 export async function correctDose(tx: Transaction, id: string, at: LocalTime, dose: TypedRegimen) {
   const { versions, rewrite } = rewriteDose(tx.get('medications', id).versions, at, dose, tx.now);
@@ -151,7 +155,7 @@ export const planDose = (tx: Transaction, id: string, day: Day, dose: Regimen, n
 export const removePlannedStep = (tx: Transaction, id: string, from: LocalTime) =>
   editVersions(tx, id, (versions) => {
     if (from <= localTime(tx.now)) throw new Refusal('This step has already begun.');
-    return removeStep(versions, from);
+    return withoutStep(versions, from, tx.now);
   });
 
 export const pauseMedication = (

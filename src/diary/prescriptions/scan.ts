@@ -2,7 +2,9 @@ import type { MedicationProposal } from '@/domain/medications/proposal';
 import type { Photo, Size } from '@/domain/prescriptions/photo';
 import type { Candidate, Reading } from '@/domain/prescriptions/readPrescription';
 import { toProposal } from '@/domain/prescriptions/toProposal';
+import type { Day } from '@/domain/time/days';
 import type { EpochMs } from '@/domain/time/wallClock';
+import { moveLastDay } from '../medications/medications';
 import { addRefill, updateMedication } from '../medications/supply';
 import type { StoredRecords } from '../storage/snapshot';
 import type { Transaction } from '../storage/Transaction';
@@ -72,12 +74,12 @@ export async function confirmScan(tx: Transaction, scan: ScanAt<'review'>, confi
   keep(tx, { prescriptionId, size, capturedAt, stage: 'save', proposalIds });
 }
 
-/** A repeat prescription: the schedule and its reminders stay as they are. */
+/** A repeat prescription: the doses and times stay as they are. */
 export async function saveAsRefill(
   tx: Transaction,
   { id, values }: WaitingProposal,
   medicationId: string,
-  quantity: number | null,
+  { quantity, lastDay }: { quantity: number | null; lastDay: Day | null },
 ) {
   const { prescriptionIds } = tx.get('medications', medicationId);
   // A second tap finds the proposal gone, and must not count the refill again.
@@ -87,4 +89,5 @@ export async function saveAsRefill(
     prescriptionIds: [...new Set([...prescriptionIds, values.prescriptionId])],
   });
   if (quantity !== null) await addRefill(tx, medicationId, quantity);
+  await moveLastDay(tx, medicationId, lastDay);
 }

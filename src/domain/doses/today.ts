@@ -1,7 +1,10 @@
+import { shareOfDays } from '../medications/changes';
 import type { Medication } from '../medications/schema';
+import { currentVersion } from '../medications/versions';
 import type { History } from '../records';
 import { addDays, type Day } from '../time/days';
 import { HOUR_MS, localTime, type Now, type TimeOfDay, toInstant } from '../time/wallClock';
+import { catchUpRange } from './answers';
 import { type Dose, dosesIn, GRACE_MS } from './doses';
 import type { Answer } from './schema';
 
@@ -66,4 +69,14 @@ export function daysToCatchUp(
   const doses = dosesIn(kept(medications), answers, { from, to: addDays(now.day, -1) }, now);
   const open = doses.filter(({ status, answer }) => status === 'missed' && !answer);
   return [...new Set(open.map(({ day }) => day))];
+}
+
+const WEEK = 7;
+
+/** The last dose of a weekly or rarer schedule, such as a depot injection, while it has no answer. */
+export function overdueDose(medication: Medication, answers: History<Answer>, now: Now) {
+  const { schedule } = currentVersion(medication, now);
+  if (schedule.type !== 'fixed' || shareOfDays(schedule.days) > 1 / WEEK) return undefined;
+  const last = dosesIn([medication], answers, catchUpRange(now.day), now).at(-1);
+  return last?.status === 'missed' && last.day < now.day ? last : undefined;
 }

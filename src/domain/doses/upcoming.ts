@@ -48,7 +48,7 @@ export function nextDose(medications: readonly Timed[], answers: History<Answer>
 }
 
 /** The unanswered doses from now until the same time `days` later. */
-export function dosesAhead(
+export function comingDoses(
   medications: readonly Timed[],
   answers: History<Answer>,
   now: Now,

@@ -25,7 +25,7 @@ export interface DoseStep {
   version: Version;
 }
 
-function shareOfDays(days: ScheduleDays): number {
+export function shareOfDays(days: ScheduleDays): number {
   if (days.type === 'daily') return 1;
   if (days.type === 'weekdays') return days.weekdays.length / 7;
   return days.type === 'interval' ? 1 / days.everyDays : days.daysOn / (days.daysOn + days.daysOff);

@@ -5,6 +5,7 @@ import { begin, restart, setEndDay, setStartDay } from './courseEdits';
 import { amountFor, type TypedRegimen } from './regimen';
 import { type Applies, editRegimen, type Rewrite } from './regimenEdits';
 import type { ChangeNote } from './schema';
+import { withoutStepsFrom } from './taper';
 import { caughtUp, type Versions } from './timeline';
 import { endDayOf, startDayOf } from './versions';
 
@@ -19,6 +20,8 @@ export interface EditOptions extends ChangeNote {
   applies?: Applies;
   /** Takes up a stopped or imported medication from now. */
   restart?: boolean;
+  /** Drops the dose steps that are still ahead. */
+  cancelsSteps?: boolean;
 }
 
 export const firstVersions = ({ regimen, startDay, endDay }: Course, now: Now, note?: ChangeNote) =>
@@ -29,9 +32,10 @@ export function editedVersions(
   stored: Versions,
   { regimen, startDay, endDay }: Partial<Course>,
   now: Now,
-  { applies, restart: restarts, ...note }: EditOptions = {},
+  { applies, restart: restarts, cancelsSteps, ...note }: EditOptions = {},
 ): { versions: Versions; rewrite?: Rewrite } {
   let versions = caughtUp(stored, now);
+  if (cancelsSteps) versions = withoutStepsFrom(versions, now.day, now);
   if (restarts) versions = restart(versions, now, regimen, note);
 
   // The course grows before the other edits and shrinks after them, so that none trips on another.

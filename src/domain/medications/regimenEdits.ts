@@ -126,7 +126,7 @@ function checkRedivision(versions: Versions, at: LocalTime, typed: TypedRegimen,
   }
   if (versions.some((later) => later.from > before.from && !haveSameDose(later, before))) {
     throw new Refusal(
-      'The planned steps are for another number of doses a day. Remove them first, then plan them again.',
+      'The planned steps are for another number of doses a day. Cancel them, then plan them again.',
     );
   }
 }

@@ -1,8 +1,9 @@
 import { Refusal } from '../refusal';
 import { addDays, type Day } from '../time/days';
 import type { Formats } from '../time/formats';
-import { localTime, type Now } from '../time/wallClock';
+import { type LocalTime, localTime, type Now } from '../time/wallClock';
 import { readStrength, tidy, typedAmount } from './amounts';
+import { plannedChanges } from './changes';
 import { setEndDay, stop } from './courseEdits';
 import { amountsOf, mapAmounts, type TypedRegimen, withDoseOf } from './regimen';
 import { editRegimen, removeStep } from './regimenEdits';
@@ -91,6 +92,28 @@ export function taperSteps(start: Regimen, taper: Taper, formats: Formats): Step
   }));
 }
 
+const withoutTaperEnd = (versions: Versions, now: Now) =>
+  plannedChanges({ versions }, now).at(-1)?.version.endsTaper
+    ? setEndDay(versions, null, now)
+    : versions;
+
+/** A taper's stop goes with its last remaining step, or it would end the full dose abruptly. */
+export function withoutStep(versions: Versions, from: LocalTime, now: Now): Versions {
+  const rest = removeStep(versions, from);
+  const goesOn = plannedChanges({ versions: rest }, now).some(({ kind }) => kind === 'dose');
+  return goesOn ? rest : withoutTaperEnd(rest, now);
+}
+
+export function withoutStepsFrom(versions: Versions, day: Day, now: Now): Versions {
+  const planned = versions.filter(
+    ({ from, appliedAt }) => appliedAt === null && from >= startOf(day) && from > startOf(now.day),
+  );
+  return withoutTaperEnd(
+    planned.reduce((rest, { from }) => removeStep(rest, from), versions),
+    now,
+  );
+}
+
 /** Replaces the steps planned from the first of these on. A step dated today applies from now. */
 export function withSteps(versions: Versions, steps: readonly Step[], now: Now, note?: ChangeNote) {
   const [first] = steps;
@@ -100,14 +123,8 @@ export function withSteps(versions: Versions, steps: readonly Step[], now: Now, 
     throw new Refusal('This medication is stopped. Restart it first.');
   }
 
-  const replaced = versions.filter(
-    ({ from, appliedAt }) =>
-      appliedAt === null && from >= startOf(first.day) && from > startOf(now.day),
-  );
-  let planned = replaced.reduce((rest, { from }) => removeStep(rest, from), versions);
-  if (steps.some(({ regimen }) => !regimen) || versions.at(-1)?.endsTaper) {
-    planned = setEndDay(planned, null, now);
-  }
+  let planned = withoutStepsFrom(versions, first.day, now);
+  if (steps.some(({ regimen }) => !regimen)) planned = setEndDay(planned, null, now);
 
   for (const { day, regimen } of steps) {
     const isToday = day === now.day;

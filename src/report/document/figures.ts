@@ -16,13 +16,15 @@ const tile = (name: string, figure: string | number, unit: string, lead: string,
 function moodTiles({ summary, formats }: Context) {
   const { mood, sleep, weeks, logged, days, unreadable } = summary.figures;
   if (!mood) return [];
+  const rangeOf = (spread: typeof mood) =>
+    spread.min < spread.max ? `Range ${spanText(spread, formats)}` : '';
   const gaps = days - logged;
   const trend = weeks
     ? `First week ${meanText(weeks.first, formats)}, last ${meanText(weeks.last, formats)}`
     : '';
   const gapNote = gaps > 0 ? 'Not in the means' : '';
   return [
-    tile('Mean mood', meanText(mood, formats), 'of 10', `Range ${spanText(mood, formats)}`, trend),
+    tile('Mean mood', meanText(mood, formats), 'of 10', rangeOf(mood), trend),
     tile(
       'Days logged',
       logged,
@@ -35,7 +37,7 @@ function moodTiles({ summary, formats }: Context) {
         'Mean sleep',
         meanText(sleep, formats),
         'hours',
-        `Range ${spanText(sleep, formats)}`,
+        rangeOf(sleep),
         `${counted(sleep.count, 'night')} logged`,
       ),
   ];

@@ -6,25 +6,35 @@ import { groupBy } from '@/domain/lists';
 import { datedChange, NO_FIGURE } from '@/domain/summary/words';
 import { counted, dotted } from '@/domain/text/words';
 import { type DayRange, daysBetween } from '@/domain/time/days';
+import { localTime } from '@/domain/time/wallClock';
 import { type Content, html, typed } from '../html';
 import { type Context, dateText, rangeText, table } from './context';
 import { ADHERENCE_NOTE, COUNT_COLUMNS, countCells, takenOnlyCells } from './medicationTable';
 
-/** A row for each strength and amount, as they were at the time. */
-function doseTable(context: Context, { doses, isAsNeeded }: Course) {
+/** A row for each dose step. */
+function doseTable(context: Context, { doses, steps, isAsNeeded }: Course) {
   const settled = doses.filter(({ status, answer }) =>
     answer?.unscheduled ? status === 'taken' : status !== 'pending' && status !== 'unreadable',
   );
+  // An extra, as-needed or imported dose belongs to no step, and goes by its own amount.
+  function stepOf(dose: Dose) {
+    const version = steps.findLast((step) => step.version.from <= localTime(dose))?.version;
+    const isOwn = version?.schedule.type === 'fixed' && version.strength === dose.strength;
+    return isOwn && !dose.answer?.unscheduled ? version : undefined;
+  }
   const groups = groupBy(
     settled,
-    ({ strength, amount, unit, answer }) => `${answer?.unscheduled} ${amount} ${unit} ${strength}`,
+    (dose) =>
+      stepOf(dose) ?? `${dose.answer?.unscheduled} ${dose.amount} ${dose.unit} ${dose.strength}`,
   );
-  const rows = [...groups.values()].map((group) => {
+  const rows = [...groups].map(([step, group]) => {
     const [first] = group;
     const unscheduled = first.answer?.unscheduled;
     return [
       dotted(
-        doseAmountText(first, context.formats),
+        typeof step === 'string'
+          ? doseAmountText(first, context.formats)
+          : doseText(step, context.formats),
         unscheduled && (isAsNeeded ? 'as needed' : 'extra'),
       ) || NO_FIGURE,
       rangeText(context, { from: first.day, to: (group.at(-1) ?? first).day }),

@@ -1,3 +1,4 @@
+import { doseSize } from '@/domain/medications/changes';
 import { doseText } from '@/domain/medications/words';
 import type { Course } from '@/domain/summary/courses';
 import { counted } from '@/domain/text/words';
@@ -18,6 +19,9 @@ const firstToFit = (texts: readonly string[], size: number, width: number) =>
 
 function segmentsOf(frame: Frame, { steps, changes }: Course) {
   const { axis, formats } = frame;
+  const sizes = steps.map(({ version }) => doseSize(version));
+  const isOneMeasure = new Set(sizes.map(({ measure }) => measure)).size === 1;
+  const highest = Math.max(...sizes.map(({ value }) => value));
   return steps.map(({ from, to, version }, index) => {
     const next = steps[index + 1];
     const left = axis.startOf(from);
@@ -33,6 +37,7 @@ function segmentsOf(frame: Frame, { steps, changes }: Course) {
       right,
       limit,
       dose,
+      shareOfHighest: isOneMeasure && highest > 0 ? doseSize(version).value / highest : 1,
       wordings:
         from > axis.range.from ? [`${dose} from ${dateText(frame, from)}`.trim(), dose] : [dose],
       endings: ending ? [`${ending.kind} ${dateText(frame, ending.day)}`, ending.kind] : [],
@@ -89,19 +94,27 @@ function scheduledParts(frame: Frame, course: Course) {
     return { ...segment, before, isTold, inside: isTold ? inside : within(wordings) };
   });
 
+  // Bars too narrow for words show their doses by their heights.
+  const hasWords = segments.some(({ inside }) => inside);
+
   const bars = (top: number): Band => {
     const y = top + barHeight / 2;
     const quiet = { fill: colors.muted, size };
-    const marks = segments.flatMap(({ left, right, limit, inside, before, endings, isNewest }) => {
+    const marks = segments.flatMap((segment) => {
+      const { left, right, limit, inside, before, endings, isNewest } = segment;
+      const height = barHeight * (hasWords ? 1 : Math.max(0.15, segment.shareOfHighest));
+      const barTop = top + barHeight - height;
       const fill = isNewest ? colors.accent : colors.accentSoft;
       const outline =
         medium === 'paper'
-          ? painted([box(left, top, right - left, barHeight, 3)], {
+          ? painted([box(left, barTop, right - left, height, 3)], {
               fill,
               stroke: colors.text,
               lineWidth: 0.7,
             })
-          : painted([box(left, top, Math.max(1, right - left - 1), barHeight, 6)], { fill });
+          : painted([box(left, barTop, Math.max(1, right - left - 1), height, hasWords ? 6 : 2)], {
+              fill,
+            });
       const ending = firstToFit(endings, size, limit - right);
       const ink = isNewest ? colors.onAccent : colors.accent;
       return [

@@ -3,7 +3,7 @@ import type { ScreenLoaders } from '../shared/navigation';
 
 declare module '../shared/navigation' {
   interface Routes {
-    CheckIn: { day?: Day; score?: number } | undefined;
+    CheckIn: { day?: Day; score?: number; isDraft?: true } | undefined;
   }
 }
 

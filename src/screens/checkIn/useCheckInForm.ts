@@ -37,15 +37,14 @@ export function useCheckInForm({ day, score, stored, draftId }: CheckInFormOptio
     draftId,
     schema,
     initial: checkInFields(day, edited),
-    chosen: score === undefined ? undefined : { day, score },
+    chosen: score === undefined ? undefined : { score },
   });
   const values = useWatch({ control: draft.form.control, compute: (all: CheckInFields) => all });
 
   // A score picked on Today wins over the draft when a lock reopens the form, so it has to keep up.
   useEffect(() => {
-    if (score !== undefined)
-      navigation.setParams({ day: values.day, score: values.score ?? score });
-  }, [navigation, score, values.day, values.score]);
+    if (score !== undefined) navigation.setParams({ score: values.score ?? score });
+  }, [navigation, score, values.score]);
 
   async function mayTake(chosenDay: Day) {
     // A day that is not allowed goes on to be refused, with its reason.

@@ -1,6 +1,4 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import type { Snapshot } from '@/diary/storage/snapshot';
-import { startDayOf } from '@/domain/medications/versions';
 import { EXPORT_CONTENTS } from '@/domain/summary/contents';
 import { EARLIEST_EXPORT_DAY, rangeProblems } from '@/domain/summary/scope';
 import { addDays, type Day, type DayRange, lastDays, monthOf } from '@/domain/time/days';
@@ -13,28 +11,16 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { useFormats, useToday } from '../shared/device';
-import { useSnapshot } from '../shared/diary';
 import type { ScreenProps } from '../shared/navigation';
 import { ContentsChoices } from './ContentsChoices';
+import { useFirstDay } from './useFirstDay';
 
 const firstOfMonth = (day: Day) => `${monthOf(day)}-01`;
-
-/** The diary's first day, to the month: no older entry has to be opened to know it. */
-function firstDayOf({ records, shelves }: Snapshot, today: Day): Day {
-  const { checkIns, answers, questionnaires, prescriptions } = shelves;
-  return [
-    ...[checkIns, answers, questionnaires, prescriptions].flatMap((shelf) =>
-      [...shelf.keys()].map(firstOfMonth),
-    ),
-    ...records.visits.map(({ day }) => day),
-    ...records.medications.map(startDayOf),
-  ].reduce((first, day) => (day < first && day >= EARLIEST_EXPORT_DAY ? day : first), today);
-}
 
 export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
   const formats = useFormats();
   const today = useToday();
-  const firstDay = useSnapshot((snapshot) => firstDayOf(snapshot, today));
+  const firstDay = useFirstDay();
   const { range = lastDays(30, today), contents = EXPORT_CONTENTS } = route.params ?? {};
   const problems = rangeProblems(range);
 

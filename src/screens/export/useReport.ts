@@ -44,8 +44,11 @@ export function useReport(scope: Scope, contents: Contents, now: Now): Report | 
       async (signal) => {
         const [paint, documents] = await Promise.all([loadPainter(), ports.documents()]);
         if (!summary) return undefined;
+        const linked = diary.snapshot.records.medications.flatMap((each) => each.prescriptionIds);
         const scans = withPhotos
-          ? (await diary.history('prescriptions', summary.range)).entries
+          ? (await diary.history('prescriptions', summary.range)).entries.filter(({ id }) =>
+              linked.includes(id),
+            )
           : [];
         if (scans.length > MOST_PHOTOS) return TOO_MANY_PHOTOS;
         if (isEmpty(summary) && scans.length === 0) return NOTHING;

@@ -63,7 +63,7 @@ function Form({
     const isSaved = await draft.save(
       async (tx, values) => {
         const reason = answer?.reason ?? values.reason;
-        id = await editor.commit(tx, { ...values, reason }, answer?.applies);
+        id = await editor.commit(tx, { ...values, reason }, answer?.how);
       },
       async (values) => {
         if (!editor.doseChangeIn(values)) return true;

@@ -16,6 +16,7 @@ import { DoseRow } from './doses/DoseRow';
 import { useRecentAnswers } from './hooks';
 import { DoseGroupRows } from './today/DoseGroupRows';
 import { RefillNotice, StepNotice, ZoneNotice } from './today/notices';
+import { OverdueDose } from './today/OverdueDose';
 
 const CATCH_UP_OFFERED_DAYS = 7;
 
@@ -59,6 +60,9 @@ export function TodayDoses() {
           )}
         </Card>
       )}
+      {active.map((medication) => (
+        <OverdueDose key={medication.id} medication={medication} />
+      ))}
       {asNeeded.length + unscheduled.length > 0 && (
         <Card divided>
           {asNeeded.map((medication) => (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { saveAsRefill, type WaitingProposal } from '@/diary/prescriptions/scan';
 import { readAmount } from '@/domain/medications/amounts';
 import type { Medication } from '@/domain/medications/schema';
-import { currentVersion } from '@/domain/medications/versions';
+import { currentVersion, endDayOf } from '@/domain/medications/versions';
 import { nameWithStrength, scheduleText, unitsText } from '@/domain/medications/words';
 import { directionsDiffer, strengthDiffers } from '@/domain/prescriptions/differences';
 import { Button } from '@/ui/Button';
@@ -12,6 +12,7 @@ import { Dialog } from '@/ui/Dialog';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useToast } from '@/ui/toast';
+import { LastDayField } from '../meds/LastDayField';
 import { useFormats, useNow } from '../shared/device';
 import { useWrite } from '../shared/useWrite';
 
@@ -32,12 +33,18 @@ export function RepeatCard({ medication, proposal, onChangeDose }: Props) {
   const otherDirections = directionsDiffer(proposal.values, version);
   const differs = otherStrength || otherDirections;
   const [refill, setRefill] = useState<{ quantity: string; problem?: string }>();
+  const [planned, prescribed] = [endDayOf(medication), proposal.values.endDate];
+  const [lastDay, setLastDay] = useState(
+    planned && prescribed && prescribed > planned ? prescribed : planned,
+  );
   const printed = (unit ?? 'tablet') === version.unit ? String(supply ?? '') : '';
 
   async function saveRefill(quantity: string) {
     const { value = null, problem } = readAmount(quantity);
     if (problem && quantity.trim()) return setRefill({ quantity, problem });
-    if (await write((tx) => saveAsRefill(tx, proposal, medication.id, value))) {
+    if (
+      await write((tx) => saveAsRefill(tx, proposal, medication.id, { quantity: value, lastDay }))
+    ) {
       toast(value ? 'Refill added' : 'Prescription saved');
     }
   }
@@ -68,7 +75,7 @@ export function RepeatCard({ medication, proposal, onChangeDose }: Props) {
       {refill && (
         <Dialog
           title="Add a refill"
-          message="Its schedule and reminders stay as they are."
+          message="Its doses and times stay as they are."
           onClose={() => setRefill(undefined)}
           footer={<Button label="Save refill" onPress={() => void saveRefill(refill.quantity)} />}
         >
@@ -80,6 +87,7 @@ export function RepeatCard({ medication, proposal, onChangeDose }: Props) {
             error={refill.problem}
             onChangeText={(quantity) => setRefill({ quantity })}
           />
+          <LastDayField medication={medication} value={lastDay} onChange={setLastDay} />
         </Dialog>
       )}
     </Card>

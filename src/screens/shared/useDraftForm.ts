@@ -30,7 +30,7 @@ export function useDraftForm<Input extends FieldValues, Output>(options: Options
   const isStored = useIsStored();
 
   const [untouched] = useState<Input>({ ...options.initial, ...options.chosen });
-  const [draft] = useState(() => keepDraft(diary, options.draftId, untouched));
+  const [draft] = useState(() => keepDraft(diary, options.draftId, untouched, options.chosen));
   const [restored, setRestored] = useState(draft.found !== undefined);
   const [saving, setSaving] = useState(false);
   const isSubmitting = useRef(false);

@@ -4,6 +4,7 @@ import { Button } from '@/ui/Button';
 import { Columns } from '@/ui/Columns';
 import { Screen } from '@/ui/Screen';
 import { CheckInCard } from '../checkIn/CheckInCard';
+import { UnsavedCheckIns } from '../checkIn/UnsavedCheckIns';
 import { TodayDoses } from '../meds/TodayDoses';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { DamageNotice } from '../shared/DamageNotice';
@@ -35,6 +36,7 @@ export function TodayScreen() {
       <Columns>
         <>
           <CheckInCard />
+          <UnsavedCheckIns />
           <ReminderBanner />
           <TodayDoses />
         </>

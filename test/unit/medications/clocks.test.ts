@@ -2,7 +2,7 @@ import { addMedication, removeLaterEntries, stopMedication } from '@/diary/medic
 import { adherenceOf } from '@/domain/doses/adherence';
 import type { Dose } from '@/domain/doses/doses';
 import { todaysDoses } from '@/domain/doses/today';
-import { dosesAhead } from '@/domain/doses/upcoming';
+import { comingDoses } from '@/domain/doses/upcoming';
 import { medicationStatus } from '@/domain/medications/versions';
 import { eachDay } from '@/domain/time/days';
 import { HOUR_MS, localTime, toInstant } from '@/domain/time/wallClock';
@@ -15,7 +15,7 @@ it.each(['00:00', '07:59', '08:00', '08:01', '20:00', '23:59'])(
   'has 28 doses in the 14 days from %s',
   async (time) => {
     const life = await prescribe(`2027-04-15T${time}`, tablets(['08:00', '20:00']));
-    const ahead = dosesAhead([life.medication()], await life.answers(), life.diary.now(), 14);
+    const ahead = comingDoses([life.medication()], await life.answers(), life.diary.now(), 14);
     expect(ahead).toHaveLength(28);
   },
 );

@@ -1,5 +1,5 @@
 // Edits that could leave a dose that nobody prescribed, or take one away.
-import { correctDose, planSteps } from '@/diary/medications/medications';
+import { correctDose, planSteps, removePlannedStep } from '@/diary/medications/medications';
 import { changesOf, changeText } from '@/domain/medications/changes';
 import { toRegimen, type TypedRegimen } from '@/domain/medications/regimen';
 import { type Taper, taperSteps } from '@/domain/medications/taper';
@@ -56,6 +56,12 @@ it('does not split a dose under planned steps, which would double them', async (
 it('keeps an end date that was not a taper’s own', async () => {
   const life = await tapering(tablets(['08:00'], { strength: '100 mg' }), {}, '2027-06-01');
   expect(endDayOf(life.medication())).toBe('2027-06-01');
+});
+
+it('takes a taper’s stop away with its last step', async () => {
+  const life = await tapering(tablets(['08:00']), { until: 0 });
+  await life.diary.write((tx) => removePlannedStep(tx, life.id, '2027-02-15T00:00'));
+  expect(endDayOf(life.medication())).toBeNull();
 });
 
 it('never raises the smaller dose of a day in a taper', () => {

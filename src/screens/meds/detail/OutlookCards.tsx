@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Package from 'lucide-react-native/icons/package';
-import { dosesAhead, nextDose } from '@/domain/doses/upcoming';
+import { comingDoses, nextDose } from '@/domain/doses/upcoming';
 import type { Medication } from '@/domain/medications/schema';
 import { type SupplyOutlook, supplyText } from '@/domain/medications/supply';
 import { whenText } from '@/domain/medications/words';
@@ -23,7 +23,7 @@ export function ComingUpCard({ medication }: { medication: Medication }) {
   const answers = useRecentAnswers();
   const next = answers && nextDose([medication], answers, now);
   if (!next) return null;
-  const count = dosesAhead([medication], answers, now, DAYS_AHEAD).length;
+  const count = comingDoses([medication], answers, now, DAYS_AHEAD).length;
   return (
     <Card title="Coming up">
       <IconLine icon={Clock}>Next dose: {whenText(next, now.day, formats)}</IconLine>

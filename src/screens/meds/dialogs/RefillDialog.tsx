@@ -1,10 +1,13 @@
+import { useState } from 'react';
+import { moveLastDay } from '@/diary/medications/medications';
 import { addRefill } from '@/diary/medications/supply';
 import { amountField } from '@/domain/medications/typedFields';
-import { currentVersion } from '@/domain/medications/versions';
+import { currentVersion, endDayOf } from '@/domain/medications/versions';
 import { unitsText } from '@/domain/medications/words';
 import { z } from '@/domain/zod';
 import { useNow } from '../../shared/device';
 import { FormText } from '../../shared/FormText';
+import { LastDayField } from '../LastDayField';
 import { FormDialog, type MedicationDialogProps, useDialogForm } from './FormDialog';
 
 const schema = z.object({ amount: amountField() });
@@ -12,6 +15,7 @@ const schema = z.object({ amount: amountField() });
 export function RefillDialog({ medication, onClose }: MedicationDialogProps) {
   const { unit } = currentVersion(medication, useNow());
   const form = useDialogForm(schema, { amount: '' });
+  const [lastDay, setLastDay] = useState(endDayOf(medication));
   return (
     <FormDialog
       title="Add a refill"
@@ -25,7 +29,10 @@ export function RefillDialog({ medication, onClose }: MedicationDialogProps) {
       save={{
         label: 'Save refill',
         done: 'Refill added',
-        change: (tx, { amount }) => addRefill(tx, medication.id, amount),
+        async change(tx, { amount }) {
+          await addRefill(tx, medication.id, amount);
+          await moveLastDay(tx, medication.id, lastDay);
+        },
       }}
     >
       <FormText
@@ -34,6 +41,7 @@ export function RefillDialog({ medication, onClose }: MedicationDialogProps) {
         label={`Amount (${unitsText(unit)})`}
         inputMode="decimal"
       />
+      <LastDayField medication={medication} value={lastDay} onChange={setLastDay} />
     </FormDialog>
   );
 }

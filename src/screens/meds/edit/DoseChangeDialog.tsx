@@ -1,21 +1,24 @@
 import { useState } from 'react';
 import { day as dayField } from '@/domain/fields';
+import { plannedChanges } from '@/domain/medications/changes';
 import type { Course } from '@/domain/medications/edits';
 import { haveSameDose } from '@/domain/medications/regimen';
-import type { Applies } from '@/domain/medications/regimenEdits';
 import { MEDICATION_LIMITS } from '@/domain/medications/terms';
 import { reasonField } from '@/domain/medications/typedFields';
 import { doseChangeText, doseText, scheduleText } from '@/domain/medications/words';
 import { Refusal } from '@/domain/refusal';
 import { dotted } from '@/domain/text/words';
+import { datedChange } from '@/domain/summary/words';
 import type { Day } from '@/domain/time/days';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/DateField';
 import { Dialog } from '@/ui/Dialog';
+import { FieldError } from '@/ui/FieldError';
 import { RadioList } from '@/ui/RadioList';
+import { Section } from '@/ui/Section';
 import { TextField } from '@/ui/TextField';
 import { useFormats, useNow } from '../../shared/device';
-import type { Editor } from './useMedicationForm';
+import type { Editor, HowItApplies } from './useMedicationForm';
 
 const CHOICES = [
   { value: 'now', label: 'It changed, from now', hint: 'Earlier doses stay as they were.' },
@@ -28,7 +31,7 @@ const CHOICES = [
 ] as const;
 
 export interface DoseChangeAnswer {
-  applies: Applies;
+  how: HowItApplies;
   reason: string;
 }
 
@@ -52,14 +55,19 @@ export function DoseChangeDialog({ editor, course, onAnswer }: Props) {
   const [choice, setChoice] = useState(isOver || onlyAddsStrength ? 'correction' : 'now');
   const [day, setDay] = useState<Day>(now.day);
   const [reason, setReason] = useState(editor.draft.form.getValues('reason'));
-  if (!change) return null;
+  const [cancelsSteps, setCancelsSteps] = useState<boolean | null>(null);
+  if (!change || !editor.medication) return null;
 
   const { before, after } = change;
   const applies = choice === 'now' || choice === 'correction' ? choice : { from: day };
-  const saved = editor.preview(course, applies);
-  const dayError =
-    dayField.safeParse(day).error?.issues[0]?.message ??
-    (saved instanceof Refusal ? saved.message : undefined);
+  const steps = plannedChanges(editor.medication, now)
+    .filter(({ kind, version }) => kind === 'dose' || version.endsTaper)
+    .map((step) => datedChange(step, formats, now.day));
+  const asksAboutSteps = steps.length > 0 && choice !== 'correction';
+  const how: HowItApplies = { applies, cancelsSteps: asksAboutSteps && cancelsSteps === true };
+  const saved = editor.preview(course, how);
+  const refusal = saved instanceof Refusal ? saved.message : undefined;
+  const dayError = dayField.safeParse(day).error?.issues[0]?.message;
   const reasonError = reasonField.safeParse(reason).error?.issues[0]?.message;
 
   return (
@@ -74,8 +82,13 @@ export function DoseChangeDialog({ editor, course, onAnswer }: Props) {
       footer={
         <Button
           label="Save change"
-          disabled={(choice === 'day' && !!dayError) || (choice !== 'correction' && !!reasonError)}
-          onPress={() => onAnswer({ applies, reason: choice === 'correction' ? '' : reason })}
+          disabled={
+            !!refusal ||
+            (asksAboutSteps && cancelsSteps === null) ||
+            (choice === 'day' && !!dayError) ||
+            (choice !== 'correction' && !!reasonError)
+          }
+          onPress={() => onAnswer({ how, reason: choice === 'correction' ? '' : reason })}
         />
       }
     >
@@ -94,6 +107,20 @@ export function DoseChangeDialog({ editor, course, onAnswer }: Props) {
           error={dayError}
         />
       )}
+      {asksAboutSteps && (
+        <Section title="Steps still planned">
+          <RadioList
+            label="Steps still planned"
+            options={[
+              { value: false, label: 'Keep the planned steps', hint: steps.join('; ') },
+              { value: true, label: 'Cancel them', hint: 'The new dose then carries on.' },
+            ]}
+            value={cancelsSteps}
+            onChange={setCancelsSteps}
+          />
+        </Section>
+      )}
+      <FieldError message={refusal} />
       {choice !== 'correction' && (
         <TextField
           label="Reason (optional)"

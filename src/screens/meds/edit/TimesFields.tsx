@@ -1,10 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { MEDICATION_LIMITS } from '@/domain/medications/terms';
 import { Button } from '@/ui/Button';
 import { CheckboxRow } from '@/ui/CheckboxRow';
 import { Columns } from '@/ui/Columns';
 import { FieldError } from '@/ui/FieldError';
+import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { TimeField } from '@/ui/TimeField';
@@ -30,6 +32,7 @@ export function TimesFields({ form }: { form: MedicationForm }) {
 
   const entries = fields.map(({ id, time: added }, index) => {
     const time = times[index]?.time ?? added;
+    const removal = { label: `Remove ${formats.time(time)}`, onPress: () => remove(index) };
     const picker = (
       <TimeField
         key={id}
@@ -38,21 +41,26 @@ export function TimesFields({ form }: { form: MedicationForm }) {
         value={time}
         text={formats.time(time)}
         onChange={(to) => setValue(`times.${index}.time`, to, { shouldValidate: isSubmitted })}
-        onClear={fields.length > 1 ? () => remove(index) : undefined}
-        clearLabel={`Remove ${formats.time(time)}`}
+        onClear={fields.length > 1 && !amountsDiffer ? removal.onPress : undefined}
+        clearLabel={removal.label}
       />
     );
     if (!amountsDiffer) return picker;
     return (
-      <Columns key={id} minWidth={130}>
-        {picker}
-        <FormText
-          control={control}
-          name={`times.${index}.amount`}
-          label={`Amount at ${formats.time(time)}`}
-          inputMode="decimal"
-        />
-      </Columns>
+      <Row key={id} wrap={false} gap="none">
+        <Stack grow>
+          <Columns minWidth={130}>
+            {picker}
+            <FormText
+              control={control}
+              name={`times.${index}.amount`}
+              label={`Amount at ${formats.time(time)}`}
+              inputMode="decimal"
+            />
+          </Columns>
+        </Stack>
+        {fields.length > 1 && <IconButton icon={X} tone="muted" {...removal} />}
+      </Row>
     );
   });
 

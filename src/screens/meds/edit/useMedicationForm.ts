@@ -2,7 +2,12 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { addMedication, editMedication, medicationDraftId } from '@/diary/medications/medications';
 import type { Transaction } from '@/diary/storage/Transaction';
-import { type Course, editedVersions, firstVersions } from '@/domain/medications/edits';
+import {
+  type Course,
+  editedVersions,
+  type EditOptions,
+  firstVersions,
+} from '@/domain/medications/edits';
 import {
   type MedicationFields,
   medicationFormSchema,
@@ -16,7 +21,6 @@ import {
 } from '@/domain/medications/formFields';
 import type { MedicationProposal } from '@/domain/medications/proposal';
 import { haveSameDose, toRegimen } from '@/domain/medications/regimen';
-import type { Applies } from '@/domain/medications/regimenEdits';
 import type { Medication } from '@/domain/medications/schema';
 import { currentVersion, medicationStatus } from '@/domain/medications/versions';
 import { orRefusal } from '@/domain/orRefusal';
@@ -28,6 +32,7 @@ import { useDraftForm } from '../../shared/useDraftForm';
 
 export type EditParams = NonNullable<Routes['MedicationEdit']>;
 export type MedicationForm = UseFormReturn<MedicationFields, unknown, MedicationValues>;
+export type HowItApplies = Pick<EditOptions, 'applies' | 'cancelsSteps'>;
 export type Editor = ReturnType<typeof useMedicationForm>;
 
 /** The form for a new, known or scanned medication, and what saving it would do. */
@@ -79,18 +84,18 @@ export function useMedicationForm(
     },
 
     /** The schedule as it would be saved, or why it would not be. */
-    preview: (course: Course, applies?: Applies) =>
+    preview: (course: Course, how?: HowItApplies) =>
       orRefusal(() => {
         if (!medication) {
           return { id: '', trackedFrom: localTime(now), versions: firstVersions(course, now) };
         }
-        const options = { applies, restart };
+        const options = { ...how, restart };
         const { versions } = editedVersions(medication.versions, editIn(course), now, options);
         return { ...medication, versions };
       }),
 
     /** Returns the medication's id. */
-    async commit(tx: Transaction, values: MedicationValues, applies?: Applies): Promise<string> {
+    async commit(tx: Transaction, values: MedicationValues, how?: HowItApplies): Promise<string> {
       const { name, notes, remindersOn, supply, reason } = values;
       const prescriptionId = proposal?.prescriptionId;
       if (proposalDraftId) tx.remove('drafts', proposalDraftId);
@@ -100,7 +105,7 @@ export function useMedicationForm(
       const isRecounted = typed.supply !== found.fields?.supply || typed.unit !== found.fields.unit;
       const edit = { name, notes, remindersOn, prescriptionId, ...editIn(values) };
       await editMedication(tx, medication.id, isRecounted || restart ? { ...edit, supply } : edit, {
-        applies,
+        ...how,
         restart,
         visitId,
         reason,

@@ -8,7 +8,7 @@ import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type DoseGroup, isDueNow } from '@/domain/doses/today';
 import { DOSE_STATUS_NAMES } from '@/domain/doses/words';
-import { nameWithStrength, whenText } from '@/domain/medications/words';
+import { doseAmountText, nameWithStrength, whenText } from '@/domain/medications/words';
 import { dotted } from '@/domain/text/words';
 import type { TimeOfDay } from '@/domain/time/wallClock';
 import { Button } from '@/ui/Button';
@@ -49,7 +49,9 @@ export function DoseGroupRows({ group, inFocus }: { group: DoseGroup; inFocus: b
   const canTakeAll = isOpen && unanswered.length > 1;
 
   const [status, otherStatus] = new Set(group.doses.map((dose) => dose.status));
-  const names = rows.map(({ dose, medication }) => nameWithStrength(medication.name, dose));
+  const names = rows.map(({ dose, medication: { name } }) =>
+    dose.amount === 1 ? nameWithStrength(name, dose) : `${name} ${doseAmountText(dose, formats)}`,
+  );
   const caption = dotted(
     group.day !== now.day && formats.relativeDate(group.day, now.day),
     group.day === now.day && isDueNow(group, now) && 'Now',
