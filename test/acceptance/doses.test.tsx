@@ -166,8 +166,8 @@ it('asks for an earlier dose in the unit that applied then', async () => {
   await openTab('Meds');
   await press(/^Sertraline/);
   await press('Log an earlier dose');
-  await see('Amount (ml)');
+  await screen.findByLabelText('Amount (ml)');
   await pick('Time taken', '08:00');
-  await see('Amount (tablets)');
+  await screen.findByLabelText('Amount (tablets)');
   await see(/^The dose then was 25 mg/);
 });

@@ -1,5 +1,14 @@
 import type { Alarm } from '../fakes/alarms';
-import { DAY, HOUR, instantOf, midnightOf, readWall, type Wall, wallText } from '../fakes/wallTime';
+import {
+  DAY,
+  HOUR,
+  instantOf,
+  midnightOf,
+  readWall,
+  type Wall,
+  wallAt,
+  wallText,
+} from '../fakes/wallTime';
 import { type Model, visitReminderAt, WEEK } from './model';
 import { Violation } from './outcome';
 import type { Phone } from './phone';
@@ -18,10 +27,15 @@ export const isNotice = ({ request }: Alarm) =>
 export const minuteOf = ({ occurrence, request }: Alarm): Wall =>
   occurrence ?? readWall(request.identifier.split('|')[1] ?? '');
 
-/** A repeat that fired hours from its time, both by the zone that planned it and by this one. */
+/**
+ * A repeat whose day cannot be told: it fired hours from its time, both by the zone that planned it
+ * and by this one, or those two lie a whole day apart.
+ */
 export function isAdrift({ occurrence, firesAt, request }: Alarm, zone: string): boolean {
   if (occurrence === undefined) return false;
-  return [zone, request.identifier.split('|')[3] ?? zone].every((each) => {
+  const planned = request.identifier.split('|')[3] ?? zone;
+  if (Math.abs(wallAt(firesAt, zone) - wallAt(firesAt, planned)) >= 22 * HOUR) return true;
+  return [zone, planned].every((each) => {
     const lateBy = firesAt - instantOf(occurrence, each);
     return lateBy < -HOUR || lateBy > 6 * HOUR;
   });

@@ -126,5 +126,7 @@ export function subjectOf({ id, deliveredAt }: Delivery, zone: string): Subject 
   const here = lastOccurrence(about, deliveredAt, zone);
   const there = plannedZone === zone ? here : lastOccurrence(about, deliveredAt, plannedZone);
   const { due, offBy } = here.offBy <= there.offBy ? here : there;
-  return offBy > LATE_MS ? { type: 'unknownDose' } : { type: 'dose', due };
+  // Across the date line the two clocks agree on the hour, and not on the day.
+  const fitsBoth = here.due !== there.due && Math.max(here.offBy, there.offBy) <= HOUR_MS;
+  return fitsBoth || offBy > LATE_MS ? { type: 'unknownDose' } : { type: 'dose', due };
 }

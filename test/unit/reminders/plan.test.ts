@@ -116,6 +116,14 @@ it('dates a repeat by its delivery, also when that slipped past midnight', () =>
   }
 });
 
+it('names no day for a repeat that fits both sides of the date line', () => {
+  const delivery = {
+    id: 'dose|18:30|daily|Pacific/Honolulu',
+    deliveredAt: Date.parse('2028-02-29T05:27Z'),
+  };
+  expect(subjectOf(delivery, 'Pacific/Auckland')).toEqual({ type: 'unknownDose' });
+});
+
 it('does not take a dose in the skipped hour for late before it is due', () => {
   const isLateAt = (local: string) =>
     mayBeOnItsWay(
