@@ -14,7 +14,7 @@ const AFTER_FRAME_MS = 150;
 const AFTER_LAUNCH_MS = 1000;
 
 export interface ReminderState {
-  /** Undefined until the first plan is made. */
+  /** Undefined until it is first read. */
   permission?: Permission;
   /** Soonest first. */
   plan: readonly Reminder[];
@@ -104,6 +104,12 @@ export class Reminders {
   /** Asking twice does less harm than never asking, so a failed write counts as the first time. */
   isFirstTimeAsking(need: Need): Promise<boolean> {
     return noteAsking(this.lobby, need).catch(() => true);
+  }
+
+  /** The next plan reads it again, and reports any fault. */
+  async readPermission() {
+    const permission = await this.ports.notifier.permission().catch(() => undefined);
+    if (permission) this.publish({ permission });
   }
 
   async askPermission() {

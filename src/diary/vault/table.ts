@@ -1,5 +1,5 @@
-import { inBatches } from '@/domain/lists';
 import { hex } from '@scure/base';
+import { inBatches } from '@/domain/lists';
 import type { Connection, Database, SqlValue } from '@/ports/database';
 import { createQueue } from '../queue';
 

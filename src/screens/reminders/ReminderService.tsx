@@ -26,6 +26,11 @@ function Receipt() {
 export function ReminderService({ children }: { children: ReactNode }) {
   const reminders = useReminders();
   useEffect(() => reminders.start(), [reminders]);
+  useEffect(() => {
+    // After the keys are asked for, since on iOS this call holds up the others.
+    const timer = setTimeout(() => void reminders.readPermission());
+    return () => clearTimeout(timer);
+  }, [reminders]);
 
   const receipt = useReminderState((state) => state.receipt);
   const [hasHadReceipt, setHasHadReceipt] = useState(false);
