@@ -43,6 +43,8 @@ export function Button({
       onPress={busy ? undefined : onPress}
       disabled={disabled}
       aria-busy={busy}
+      // One that can be busy does its work off the screen's thread, and should not wait.
+      showsPressFirst={busy === undefined}
       aria-label={name ?? label}
       style={[styles.target, style]}
     >

@@ -11,12 +11,15 @@ interface Props {
   variant?: ButtonVariant;
   tone?: ColorName;
   disabled?: boolean;
+  /** Turn off for a button that is pressed many times in a row. */
+  showsPressFirst?: boolean;
 }
 
 export function IconButton({ icon, label, variant, tone, ...rest }: Props) {
   const look = buttonLook(variant ?? 'text', useTheme());
   return (
     <Touchable
+      showsPressFirst
       {...rest}
       aria-label={label}
       style={[look.shape, { width: size.target, height: size.target }]}

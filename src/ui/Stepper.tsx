@@ -27,6 +27,7 @@ export function Stepper({ label, value, text, onChange, min, max, step = 1, star
       <IconButton
         icon={Minus}
         variant="soft"
+        showsPressFirst={false}
         label={`Decrease ${label}`}
         disabled={value !== null && value <= min}
         onPress={() => move(-step)}
@@ -43,6 +44,7 @@ export function Stepper({ label, value, text, onChange, min, max, step = 1, star
       <IconButton
         icon={Plus}
         variant="soft"
+        showsPressFirst={false}
         label={`Increase ${label}`}
         disabled={value !== null && value >= max}
         onPress={() => move(step)}

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,6 +6,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { afterPaint } from './afterPaint';
 import { onKeys } from './keys';
 import { makeStyles } from './theme';
 
@@ -15,6 +16,8 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   children?: ReactNode;
   ref?: Ref<View>;
   fadesWhenDisabled?: boolean;
+  /** For a control that may open a screen: it looks pressed until that is drawn. */
+  showsPressFirst?: boolean;
 }
 
 /** The base of every control: a role, a pressed state, a focus ring, and Space as well as Enter. */
@@ -23,21 +26,33 @@ export function Touchable({
   onPress,
   disabled,
   fadesWhenDisabled = true,
+  showsPressFirst,
   style,
   ...rest
 }: Props) {
   const styles = useStyles();
+  const [isActing, setActing] = useState(false);
+  function press() {
+    if (!showsPressFirst) return onPress?.();
+    if (isActing) return;
+    setActing(true);
+    afterPaint(() => {
+      setActing(false);
+      onPress?.();
+    });
+  }
+
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={press}
       {...(role !== 'button' && !disabled && onKeys({ ' ': onPress }))}
       {...rest}
       style={({ pressed }) => [
         styles.base,
         style,
-        pressed && styles.pressed,
+        (pressed || isActing) && styles.pressed,
         disabled && fadesWhenDisabled && styles.disabled,
       ]}
     />

@@ -86,8 +86,8 @@ test('the second half of a double tap does not change the score', async ({ page 
 
   const { x, y, width, height } = (await control('Mood 3').boundingBox())!;
   await page.touchscreen.tap(x + width / 2, y + height / 2);
-  await see('Very good');
   await page.clock.runFor(200);
+  await see('Very good');
   await page.touchscreen.tap(x + width / 2, y + height / 2);
   await page.clock.resume();
   await expect(control('Mood', 'slider')).toHaveAttribute('aria-valuenow', '3');

@@ -33,9 +33,16 @@ export function handsOn(page: Page) {
   return {
     control,
     async press(name: Name, role?: Role) {
-      if (!withoutPointer.has(page)) return control(name, role).click();
-      await tabTo(control(name, role));
-      await page.keyboard.press(role ? 'Space' : 'Enter');
+      if (withoutPointer.has(page)) {
+        await tabTo(control(name, role));
+        await page.keyboard.press(role ? 'Space' : 'Enter');
+      } else {
+        await control(name, role).click();
+      }
+      // A control shows its press first, and acts after that frame.
+      await page.evaluate(
+        'new Promise((done) => requestAnimationFrame(() => setTimeout(done, 5)))',
+      );
     },
     async fill(label: Name, text: string) {
       if (withoutPointer.has(page)) await tabTo(field(page, label).last());
