@@ -58,7 +58,7 @@ export const usePorts = () => useProvided(PortsContext);
 
 export const useFormats = () => useProvided(FormatsContext);
 
-/** Moves on each minute, on return to the app, and with each write. */
+/** Moves on each minute, on return to the app, and with each change to doses. */
 export const useNow = () => useProvided(NowContext);
 
 /** Moves on only at midnight, so it redraws less. */

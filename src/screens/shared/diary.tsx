@@ -23,14 +23,17 @@ const DiaryContext = createContext<Diary | null>(null);
 
 export function DiaryProvider({ diary, children }: { diary: Diary; children: ReactNode }) {
   const refreshNow = useRefreshNow();
-  useEffect(
-    () =>
-      diary.subscribe((cause) => {
-        // Otherwise what was just saved would seem to lie in the future until the next minute.
-        if (cause === 'write') refreshNow();
-      }),
-    [diary, refreshNow],
-  );
+  useEffect(() => {
+    let known = diary.snapshot;
+    return diary.subscribe((cause) => {
+      const [before, { records, shelves }] = [known, (known = diary.snapshot)];
+      const isAboutDoses =
+        records.medications !== before.records.medications ||
+        shelves.answers !== before.shelves.answers;
+      // Otherwise an answer or a change would seem to lie in the future until the next minute.
+      if (cause === 'write' && isAboutDoses) refreshNow();
+    });
+  }, [diary, refreshNow]);
   return <DiaryContext value={diary}>{children}</DiaryContext>;
 }
 
