@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { OpenDiaryReminders } from '@/screens/reminders/OpenDiaryReminders';
-import type { StackParams } from '@/screens/shared/navigation';
+import type { StackParams } from '@/screens/common/navigation';
 import { useTheme } from '@/ui/theme';
 import { preloadWhenIdle, stackScreens } from './screens';
 import { Tabs } from './Tabs';

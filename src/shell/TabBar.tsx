@@ -6,7 +6,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { TabParams } from '@/screens/shared/navigation';
+import type { TabParams } from '@/screens/common/navigation';
 import { afterPaint } from '@/ui/afterPaint';
 import { Icon, type IconGlyph } from '@/ui/Icon';
 import { Text } from '@/ui/Text';

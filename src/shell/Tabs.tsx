@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { Activity, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import type { TabParams } from '@/screens/shared/navigation';
+import type { TabParams } from '@/screens/common/navigation';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 import { useIsWide } from '@/ui/theme';
 import { lazyTabs } from './screens';

@@ -12,10 +12,10 @@ import { questionnairesScreens } from '@/screens/questionnaires/routes';
 import { remindersScreens } from '@/screens/reminders/routes';
 import { scanScreens } from '@/screens/scan/routes';
 import { searchScreens } from '@/screens/search/routes';
-import type { Routes, ScreenLoaders } from '@/screens/shared/navigation';
-import { idle } from '@/screens/shared/idle';
+import type { Routes, ScreenLoaders } from '@/screens/common/navigation';
+import { idle } from '@/screens/common/idle';
 import { visitsScreens } from '@/screens/visits/routes';
-import { lazyScreen } from '@/screens/shared/lazyScreen';
+import { lazyScreen } from '@/screens/common/lazyScreen';
 
 const loaders: ScreenLoaders<Exclude<keyof Routes, 'Tabs'>> = {
   ...checkInScreens,

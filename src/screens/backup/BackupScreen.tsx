@@ -12,15 +12,15 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
-import { usePorts } from '../shared/device';
-import { useDiary, useSetting, useSnapshot } from '../shared/diary';
-import type { ScreenProps } from '../shared/navigation';
-import { useHandOver } from '../shared/useHandOver';
+import { usePorts } from '../common/device';
+import { useDiary, useSetting, useSnapshot } from '../common/diary';
+import type { ScreenProps } from '../common/navigation';
+import { useHandOver } from '../common/useHandOver';
 import { useVault } from '../lock/vaultContext';
 import { ChooseSecret } from './ChooseSecret';
 import { RecoveryCode } from './RecoveryCode';
 import { useBackupAge } from './useBackupAge';
-import { useLongJob } from '../shared/useLongJob';
+import { useLongJob } from '../common/useLongJob';
 
 const RISK =
   Platform.OS === 'web'

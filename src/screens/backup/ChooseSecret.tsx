@@ -9,9 +9,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
 import { NewPassphrase } from '../lock/NewPassphrase';
 import { HERE } from '../lock/place';
-import { useAttempt } from '../shared/useAttempt';
-import { usePorts } from '../shared/device';
-import { useDiary } from '../shared/diary';
+import { useAttempt } from '../common/useAttempt';
+import { usePorts } from '../common/device';
+import { useDiary } from '../common/diary';
 
 /** Sets what opens every later backup. */
 export function ChooseSecret({ isChange, onDone }: { isChange: boolean; onDone: () => void }) {

@@ -7,10 +7,10 @@ import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { ChooseCode } from '../lock/ChooseCode';
 import { useVault } from '../lock/vaultContext';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 import type { Comparison } from './OpenBackup';
 import { RestorePreview } from './RestorePreview';
-import { useLongJob } from '../shared/useLongJob';
+import { useLongJob } from '../common/useLongJob';
 
 export function ConfirmRestore({ onBack, ...comparison }: Comparison & { onBack: () => void }) {
   const { crypto } = usePorts();

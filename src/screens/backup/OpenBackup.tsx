@@ -9,8 +9,8 @@ import { Progress } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
 import { ExactField, SecretField } from '../lock/SecretField';
 import { useVault } from '../lock/vaultContext';
-import { usePorts } from '../shared/device';
-import { useLongJob } from '../shared/useLongJob';
+import { usePorts } from '../common/device';
+import { useLongJob } from '../common/useLongJob';
 import type { PickedBackup } from './usePickedBackup';
 
 export interface Comparison {

@@ -6,7 +6,7 @@ import { Card } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
 import { Text } from '@/ui/Text';
 import { useLock, useVault } from '../lock/vaultContext';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useNow } from '../common/device';
 import type { Comparison } from './OpenBackup';
 
 const NAMES = [

@@ -5,7 +5,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
-import type { ScreenProps } from '../shared/navigation';
+import type { ScreenProps } from '../common/navigation';
 import { ConfirmRestore } from './ConfirmRestore';
 import { type Comparison, OpenBackup } from './OpenBackup';
 import { usePickedBackup } from './usePickedBackup';

@@ -1,6 +1,6 @@
 import { backupAge } from '@/diary/backup/state';
-import { useNow } from '../shared/device';
-import { useSetting } from '../shared/diary';
+import { useNow } from '../common/device';
+import { useSetting } from '../common/diary';
 
 export function useBackupAge() {
   const { days, isDue } = backupAge(useSetting('backup'), useNow());

@@ -5,7 +5,7 @@ import type { Vault } from '@/diary/vault/Vault';
 import type { Ports } from '@/ports';
 import type { ReadableFile } from '@/ports/files';
 import { useVault } from '../lock/vaultContext';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 
 export interface PickedBackup {
   file: ReadableFile;

@@ -8,8 +8,8 @@ import { IconLine } from '@/ui/IconLine';
 import { ListRow } from '@/ui/ListRow';
 import { MoodButtons } from '@/ui/MoodButtons';
 import { MoodSwatch } from '@/ui/MoodSwatch';
-import { useToday } from '../shared/device';
-import { useHistory } from '../shared/diary';
+import { useToday } from '../common/device';
+import { useHistory } from '../common/diary';
 
 export function CheckInCard() {
   const navigation = useNavigation();

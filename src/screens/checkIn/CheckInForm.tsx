@@ -10,9 +10,9 @@ import { FieldError } from '@/ui/FieldError';
 import { MoodSlider } from '@/ui/MoodSlider';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { useFormats, useToday } from '../shared/device';
-import { DraftNotice } from '../shared/DraftNotice';
-import { FormText } from '../shared/FormText';
+import { useFormats, useToday } from '../common/device';
+import { DraftNotice } from '../common/DraftNotice';
+import { FormText } from '../common/FormText';
 import { MoreCard } from './MoreCard';
 import { type CheckInFormOptions, useCheckInForm } from './useCheckInForm';
 

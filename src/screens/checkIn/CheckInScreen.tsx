@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { oneDay } from '@/domain/time/days';
 import { Loading } from '@/ui/Loading';
 import { Screen } from '@/ui/Screen';
-import { useNow } from '../shared/device';
-import { useHistory } from '../shared/diary';
-import type { ScreenProps } from '../shared/navigation';
+import { useNow } from '../common/device';
+import { useHistory } from '../common/diary';
+import type { ScreenProps } from '../common/navigation';
 import { CheckInForm } from './CheckInForm';
 import { NEW_CHECK_IN_DRAFT } from './UnsavedCheckIns';
 

@@ -14,7 +14,7 @@ import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 import { withText } from '@/ui/textUnits';
 import { spacing } from '@/ui/theme';
-import { useFormats } from '../shared/device';
+import { useFormats } from '../common/device';
 import { SideEffects } from './SideEffects';
 
 // A phone's screen reader does not speak a group's name, so each choice carries it.

@@ -11,8 +11,8 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
-import { useToday } from '../shared/device';
-import { useHistory } from '../shared/diary';
+import { useToday } from '../common/device';
+import { useHistory } from '../common/diary';
 
 const DAYS_REMEMBERED = 365;
 const ownName = text(CHECK_IN_LIMITS.sideEffect);

@@ -3,8 +3,8 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { Card } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { useFormats, useToday } from '../shared/device';
-import { useRecords } from '../shared/diary';
+import { useFormats, useToday } from '../common/device';
+import { useRecords } from '../common/diary';
 
 /** Followed by the day on which the check-in was begun. */
 export const NEW_CHECK_IN_DRAFT = 'check-in:new:';

@@ -8,11 +8,11 @@ import type { CheckIn } from '@/domain/checkIns/schema';
 import { type Day, oneDay } from '@/domain/time/days';
 import { useDialogs } from '@/ui/dialogs';
 import { useToast } from '@/ui/toast';
-import { useFormats, useToday } from '../shared/device';
-import { useDiary } from '../shared/diary';
-import type { ScreenProps } from '../shared/navigation';
-import { useDraftForm } from '../shared/useDraftForm';
-import { useWrite } from '../shared/useWrite';
+import { useFormats, useToday } from '../common/device';
+import { useDiary } from '../common/diary';
+import type { ScreenProps } from '../common/navigation';
+import { useDraftForm } from '../common/useDraftForm';
+import { useWrite } from '../common/useWrite';
 
 export interface CheckInFormOptions {
   day: Day;

@@ -6,7 +6,7 @@ import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 
 interface Props {
   children: ReactNode;

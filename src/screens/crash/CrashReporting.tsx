@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { crashQueueOf } from '@/diary/crashQueue';
-import { usePorts } from '../shared/device';
-import { useSetting } from '../shared/diary';
+import { usePorts } from '../common/device';
+import { useSetting } from '../common/diary';
 
 /** Mounted while the diary is open, since the person's consent is sealed in the diary. */
 export function CrashReporting() {

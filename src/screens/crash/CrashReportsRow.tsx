@@ -4,9 +4,9 @@ import { crashQueueOf } from '@/diary/crashQueue';
 import { IconTile } from '@/ui/IconTile';
 import { Row } from '@/ui/Row';
 import { SwitchRow } from '@/ui/SwitchRow';
-import { usePorts } from '../shared/device';
-import { useSetting } from '../shared/diary';
-import { useWrite } from '../shared/useWrite';
+import { usePorts } from '../common/device';
+import { useSetting } from '../common/diary';
+import { useWrite } from '../common/useWrite';
 
 export function CrashReportsRow() {
   const ports = usePorts();

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Scope } from '@/domain/summary/scope';
-import { useNow } from '../shared/device';
-import type { ScreenProps } from '../shared/navigation';
+import { useNow } from '../common/device';
+import type { ScreenProps } from '../common/navigation';
 import { ReportPreview } from './ReportPreview';
 
 export function ExportPreviewScreen({ navigation, route }: ScreenProps<'ExportPreview'>) {

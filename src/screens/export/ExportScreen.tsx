@@ -10,8 +10,8 @@ import { DateField } from '@/ui/DateField';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { useFormats, useToday } from '../shared/device';
-import type { ScreenProps } from '../shared/navigation';
+import { useFormats, useToday } from '../common/device';
+import type { ScreenProps } from '../common/navigation';
 import { ContentsChoices } from './ContentsChoices';
 import { useFirstDay } from './useFirstDay';
 

@@ -15,7 +15,7 @@ import { Loading } from '@/ui/Loading';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
-import { useShareDocument } from '../shared/useShareDocument';
+import { useShareDocument } from '../common/useShareDocument';
 import { useReport } from './useReport';
 
 interface Props {

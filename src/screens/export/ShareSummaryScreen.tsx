@@ -5,9 +5,9 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Dialog } from '@/ui/Dialog';
 import { ListRow } from '@/ui/ListRow';
-import { useNow } from '../shared/device';
-import { useRecord, useRecords } from '../shared/diary';
-import type { ScreenProps } from '../shared/navigation';
+import { useNow } from '../common/device';
+import { useRecord, useRecords } from '../common/diary';
+import type { ScreenProps } from '../common/navigation';
 import { ContentsChoices, leftOutText } from './ContentsChoices';
 import { ReportPreview } from './ReportPreview';
 

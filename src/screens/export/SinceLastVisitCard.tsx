@@ -23,8 +23,8 @@ import { Loading } from '@/ui/Loading';
 import { Row } from '@/ui/Row';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
-import { useFormats, useNow } from '../shared/device';
-import { useRecords } from '../shared/diary';
+import { useFormats, useNow } from '../common/device';
+import { useRecords } from '../common/diary';
 import { useSummary } from './useSummary';
 
 const MOST_LINES = 5;

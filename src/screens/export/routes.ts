@@ -1,8 +1,8 @@
 import type { Contents } from '@/domain/summary/contents';
 import type { DayRange } from '@/domain/time/days';
-import type { ScreenLoaders } from '../shared/navigation';
+import type { ScreenLoaders } from '../common/navigation';
 
-declare module '../shared/navigation' {
+declare module '../common/navigation' {
   // The choices are params so that what was left out stays out after the diary has locked.
   interface Routes {
     Export: { range?: DayRange; contents?: Contents } | undefined;

@@ -2,8 +2,8 @@ import { startDayOf } from '@/domain/medications/versions';
 import type { EntryKind } from '@/domain/records';
 import { EARLIEST_EXPORT_DAY } from '@/domain/summary/scope';
 import type { Day } from '@/domain/time/days';
-import { useToday } from '../shared/device';
-import { useHistory, useRecords, useSnapshot } from '../shared/diary';
+import { useToday } from '../common/device';
+import { useHistory, useRecords, useSnapshot } from '../common/diary';
 
 /** Opens only the oldest month. */
 function useFirstEntryDay(kind: EntryKind): Day | undefined {

@@ -6,9 +6,9 @@ import type { Now } from '@/domain/time/wallClock';
 import type { Documents, PrintableDocument } from '@/ports/documents';
 import { photoFigure, reportOf } from '@/report/document/report';
 import { loadPainter } from '@/report/graph/painter';
-import { useFormats, usePorts } from '../shared/device';
-import { useDiary } from '../shared/diary';
-import { useAsync } from '../shared/useAsync';
+import { useFormats, usePorts } from '../common/device';
+import { useDiary } from '../common/diary';
+import { useAsync } from '../common/useAsync';
 import { useSummary } from './useSummary';
 
 /** A phone holds the whole document in memory, several times over, while it prints. */

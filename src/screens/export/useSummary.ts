@@ -4,7 +4,7 @@ import type { Scope } from '@/domain/summary/scope';
 import { rangesToRead, select } from '@/domain/summary/selection';
 import { summarise, type Summary } from '@/domain/summary/summary';
 import type { Now } from '@/domain/time/wallClock';
-import { useHistory, useRecords } from '../shared/diary';
+import { useHistory, useRecords } from '../common/diary';
 
 /** Undefined while older months are being opened. */
 export function useSummary(scope: Scope, contents: Contents, now: Now): Summary | undefined {

@@ -9,11 +9,11 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/toast';
-import { useSetting } from '../shared/diary';
-import { DraftNotice } from '../shared/DraftNotice';
-import { FormText } from '../shared/FormText';
-import type { ScreenProps } from '../shared/navigation';
-import { useDraftForm } from '../shared/useDraftForm';
+import { useSetting } from '../common/diary';
+import { DraftNotice } from '../common/DraftNotice';
+import { FormText } from '../common/FormText';
+import type { ScreenProps } from '../common/navigation';
+import { useDraftForm } from '../common/useDraftForm';
 
 export function SafetyPlanEditScreen({ navigation }: ScreenProps<'SafetyPlanEdit'>) {
   const toast = useToast();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { diallable } from '@/domain/help/phone';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 
 export function useDialler() {
   const { links } = usePorts();

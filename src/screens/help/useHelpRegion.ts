@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { lobbyOf } from '@/diary/vault/lobby';
 import { crisisLineFor } from '@/domain/help/crisisLines';
-import { useFormats, usePorts } from '../shared/device';
+import { useFormats, usePorts } from '../common/device';
 
 /** The person's choice of region, or else the device's. It needs no open diary. */
 export function useHelpRegion() {

@@ -3,7 +3,7 @@ import type { DateOrder } from '@/domain/imports/cells/dates';
 import type { Day } from '@/domain/time/days';
 import { Card } from '@/ui/Card';
 import { RadioList } from '@/ui/RadioList';
-import { useFormats } from '../shared/device';
+import { useFormats } from '../common/device';
 import { StepScreen } from './StepScreen';
 import type { ImportFlow } from './useImportFlow';
 

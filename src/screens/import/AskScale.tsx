@@ -5,7 +5,7 @@ import { Card } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
 import { RadioList } from '@/ui/RadioList';
 import { TextField } from '@/ui/TextField';
-import { useFormats } from '../shared/device';
+import { useFormats } from '../common/device';
 import { StepScreen } from './StepScreen';
 import type { ImportFlow } from './useImportFlow';
 

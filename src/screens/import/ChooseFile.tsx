@@ -12,7 +12,7 @@ import { IconLine } from '@/ui/IconLine';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
-import { useHistory } from '../shared/diary';
+import { useHistory } from '../common/diary';
 import { PastImports } from './PastImports';
 import { StepScreen } from './StepScreen';
 import type { ImportFlow } from './useImportFlow';

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { ScreenProps } from '../shared/navigation';
+import type { ScreenProps } from '../common/navigation';
 import { AskDateOrder } from './AskDateOrder';
 import { AskMoodNames } from './AskMoodNames';
 import { AskScale } from './AskScale';

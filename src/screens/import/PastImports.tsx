@@ -8,8 +8,8 @@ import { useDialogs } from '@/ui/dialogs';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { useToast } from '@/ui/toast';
-import { useFormats, useNow } from '../shared/device';
-import { useWrite } from '../shared/useWrite';
+import { useFormats, useNow } from '../common/device';
+import { useWrite } from '../common/useWrite';
 import { addedText } from './words';
 
 export function PastImports({ imports }: { imports: readonly ImportRecord[] }) {

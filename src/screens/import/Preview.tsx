@@ -7,7 +7,7 @@ import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
 import { RadioList } from '@/ui/RadioList';
 import { Stat } from '@/ui/Stat';
-import { useFormats } from '../shared/device';
+import { useFormats } from '../common/device';
 import { CheckInSample, MedicationSample } from './Samples';
 import { StepScreen } from './StepScreen';
 import { UnusableRows } from './UnusableRows';

@@ -12,11 +12,11 @@ import { ListRow } from '@/ui/ListRow';
 import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { useToast } from '@/ui/toast';
-import { useLongJob } from '../shared/useLongJob';
-import { useFormats, usePorts } from '../shared/device';
-import { useDiary, useSnapshot } from '../shared/diary';
-import type { ScreenProps } from '../shared/navigation';
-import { useHandOver } from '../shared/useHandOver';
+import { useLongJob } from '../common/useLongJob';
+import { useFormats, usePorts } from '../common/device';
+import { useDiary, useSnapshot } from '../common/diary';
+import type { ScreenProps } from '../common/navigation';
+import { useHandOver } from '../common/useHandOver';
 
 const CHOICES = [
   {

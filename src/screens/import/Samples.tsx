@@ -9,7 +9,7 @@ import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { MoodSwatch } from '@/ui/MoodSwatch';
 import { Section } from '@/ui/Section';
-import { useFormats } from '../shared/device';
+import { useFormats } from '../common/device';
 
 const DAYS_SHOWN = 3;
 /** More than two lines hold. Laying out the rest of a very long note would only cost time. */

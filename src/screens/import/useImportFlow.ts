@@ -9,9 +9,9 @@ import type { ImportRecord } from '@/domain/imports/schema';
 import type { Source } from '@/domain/imports/source';
 import { Refusal } from '@/domain/refusal';
 import type { Files } from '@/ports/files';
-import { useLongJob } from '../shared/useLongJob';
-import { usePorts } from '../shared/device';
-import { useDiary } from '../shared/diary';
+import { useLongJob } from '../common/useLongJob';
+import { usePorts } from '../common/device';
+import { useDiary } from '../common/diary';
 
 type Step =
   | { is: 'choosing'; imported?: ImportRecord }

@@ -7,7 +7,7 @@ import { Stack } from '@/ui/Stack';
 import { PadMessage } from './PadMessage';
 import { PasscodePad, type Shortcut } from './PasscodePad';
 import { SecretField } from './SecretField';
-import { useAttempt } from '../shared/useAttempt';
+import { useAttempt } from '../common/useAttempt';
 import { useWait } from './useWait';
 
 interface Props {

@@ -5,13 +5,13 @@ import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { Screen } from '@/ui/Screen';
 import { useAnnouncement } from '@/ui/useAnnouncement';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 import { Centred } from './Centred';
 import { Emblem } from './Emblem';
 import { NewPassphrase } from './NewPassphrase';
 import { PadMessage } from './PadMessage';
 import { PasscodePad } from './PasscodePad';
-import { useAttempt } from '../shared/useAttempt';
+import { useAttempt } from '../common/useAttempt';
 
 interface Props {
   onChosen: (code: Code) => void | Promise<void>;

@@ -1,5 +1,5 @@
 import { Button } from '@/ui/Button';
-import type { ScreenProps } from '../shared/navigation';
+import type { ScreenProps } from '../common/navigation';
 import { EraseForm } from './EraseForm';
 
 export function DeleteAllScreen({ navigation }: ScreenProps<'DeleteAll'>) {

@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 import type { Stage } from '@/diary/vault/vaultState';
 import { DialogProvider } from '@/ui/dialogs';
 import { Loading } from '@/ui/Loading';
-import { lazyScreen } from '../shared/lazyScreen';
+import { lazyScreen } from '../common/lazyScreen';
 import type { Page } from './pages';
 import { UnlockPage } from './UnlockPage';
 import { WelcomePage } from './WelcomePage';

@@ -6,7 +6,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { HERE } from './place';
 import { ExactField } from './SecretField';
-import { useAttempt } from '../shared/useAttempt';
+import { useAttempt } from '../common/useAttempt';
 import { useVault } from './vaultContext';
 
 const WORD = 'DELETE';

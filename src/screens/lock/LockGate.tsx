@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Diary } from '@/diary/storage/Diary';
 import { Vault } from '@/diary/vault/Vault';
 import { useTheme } from '@/ui/theme';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 import { Cover } from './Cover';
 import { Entrance } from './Entrance';
 import { useStateOf, VaultContext } from './vaultContext';

@@ -11,7 +11,7 @@ import { Screen } from '@/ui/Screen';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/toast';
-import type { ScreenProps } from '../shared/navigation';
+import type { ScreenProps } from '../common/navigation';
 import { AskCode } from './AskCode';
 import { Centred } from './Centred';
 import { ChooseCode } from './ChooseCode';

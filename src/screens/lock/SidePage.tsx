@@ -1,6 +1,6 @@
 import { Screen } from '@/ui/Screen';
 import { CrisisLines } from '../help/CrisisLines';
-import { lazyScreen } from '../shared/lazyScreen';
+import { lazyScreen } from '../common/lazyScreen';
 import { ChooseCode } from './ChooseCode';
 import { EraseForm } from './EraseForm';
 import { ForgotPage } from './ForgotPage';

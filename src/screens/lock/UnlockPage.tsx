@@ -11,7 +11,7 @@ import { Emblem } from './Emblem';
 import { HelpButton } from './HelpButton';
 import type { Opens } from './pages';
 import { HERE } from './place';
-import { useAttempt } from '../shared/useAttempt';
+import { useAttempt } from '../common/useAttempt';
 import { useBiometricMethod } from './useBiometricMethod';
 import { useStateOf, useVault } from './vaultContext';
 

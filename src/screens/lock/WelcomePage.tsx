@@ -14,7 +14,7 @@ import { Emblem } from './Emblem';
 import { HelpButton } from './HelpButton';
 import type { Opens } from './pages';
 import { HERE } from './place';
-import { useAttempt } from '../shared/useAttempt';
+import { useAttempt } from '../common/useAttempt';
 import { useVault } from './vaultContext';
 
 export function WelcomePage({ open }: Opens) {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { BiometricMethod } from '@/ports/biometrics';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 
 /** Null until the device has said that it has one. */
 export function useBiometricMethod() {

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 import { useVault } from './vaultContext';
 
 const LOOK_EVERY_MS = 250;

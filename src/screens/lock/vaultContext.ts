@@ -1,6 +1,6 @@
 import { createContext, useSyncExternalStore } from 'react';
 import type { Vault } from '@/diary/vault/Vault';
-import { useProvided } from '../shared/device';
+import { useProvided } from '../common/device';
 
 export const VaultContext = createContext<Vault | null>(null);
 

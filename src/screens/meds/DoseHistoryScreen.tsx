@@ -11,9 +11,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Loading } from '@/ui/Loading';
 import { Row } from '@/ui/Row';
 import { listProps, Screen } from '@/ui/Screen';
-import { useFormats, useNow } from '../shared/device';
-import { useHistory, useRecord } from '../shared/diary';
-import type { ScreenProps } from '../shared/navigation';
+import { useFormats, useNow } from '../common/device';
+import { useHistory, useRecord } from '../common/diary';
+import type { ScreenProps } from '../common/navigation';
 import { DoseRow } from './doses/DoseRow';
 import { MedicationGone } from './MedicationGone';
 

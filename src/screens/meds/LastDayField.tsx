@@ -2,7 +2,7 @@ import type { Medication } from '@/domain/medications/schema';
 import { endDayOf } from '@/domain/medications/versions';
 import type { Day } from '@/domain/time/days';
 import { DateField } from '@/ui/DateField';
-import { useFormats, useToday } from '../shared/device';
+import { useFormats, useToday } from '../common/device';
 
 interface Props {
   medication: Medication;

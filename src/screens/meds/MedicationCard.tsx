@@ -20,7 +20,7 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useNow } from '../common/device';
 import { LogDoseButton } from './doses/LogDoseButton';
 import { useLastTaken, useSupply } from './hooks';
 

@@ -11,7 +11,7 @@ import { DateField } from '@/ui/DateField';
 import { FieldError } from '@/ui/FieldError';
 import { Segmented } from '@/ui/Segmented';
 import { TimeField } from '@/ui/TimeField';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useNow } from '../common/device';
 
 export const PERIOD_OPTIONS = [
   { value: 'days', label: 'Days' },

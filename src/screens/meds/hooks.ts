@@ -7,9 +7,9 @@ import type { Medication } from '@/domain/medications/schema';
 import { runsOutBy, supplyOf, type SupplyOutlook, supplyRange } from '@/domain/medications/supply';
 import { oneDay } from '@/domain/time/days';
 import { nextVisit } from '@/domain/visits/visits';
-import { useFormats, useNow } from '../shared/device';
-import { useDiary, useHistory, useRecords, useSnapshot } from '../shared/diary';
-import { idle } from '../shared/idle';
+import { useFormats, useNow } from '../common/device';
+import { useDiary, useHistory, useRecords, useSnapshot } from '../common/diary';
+import { idle } from '../common/idle';
 
 /** The answers that can still be given or changed. They open with the diary. */
 export function useRecentAnswers() {

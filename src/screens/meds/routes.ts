@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/time/days';
-import type { ScreenLoaders } from '../shared/navigation';
+import type { ScreenLoaders } from '../common/navigation';
 
-declare module '../shared/navigation' {
+declare module '../common/navigation' {
   interface Routes {
     MedicationDetail: { id: string };
     MedicationEdit:

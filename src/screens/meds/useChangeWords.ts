@@ -1,7 +1,7 @@
 import { type Change, changeText } from '@/domain/medications/changes';
 import { doseText } from '@/domain/medications/words';
 import { localTime } from '@/domain/time/wallClock';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useNow } from '../common/device';
 
 /** A change as a row reads it. One that is still ahead is not put in the past tense. */
 export function useChangeWords() {

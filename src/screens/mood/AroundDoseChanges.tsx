@@ -11,8 +11,8 @@ import { Divider } from '@/ui/Divider';
 import { Stack } from '@/ui/Stack';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
-import { useFormats, useToday } from '../shared/device';
-import { useHistory } from '../shared/diary';
+import { useFormats, useToday } from '../common/device';
+import { useHistory } from '../common/diary';
 
 const SHOWN_AT_FIRST = 2;
 

@@ -6,7 +6,7 @@ import { CardSlice } from '@/ui/CardSlice';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { MoodSwatch } from '@/ui/MoodSwatch';
-import { useFormats, useToday } from '../shared/device';
+import { useFormats, useToday } from '../common/device';
 
 interface Props {
   checkIn: CheckIn;

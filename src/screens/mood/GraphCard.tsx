@@ -12,8 +12,8 @@ import { Loading } from '@/ui/Loading';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { moodColors, size, useTheme } from '@/ui/theme';
-import { useFormats } from '../shared/device';
-import { useAsync } from '../shared/useAsync';
+import { useFormats } from '../common/device';
+import { useAsync } from '../common/useAsync';
 import { GraphPicture } from './GraphPicture';
 import { PointReading } from './PointReading';
 

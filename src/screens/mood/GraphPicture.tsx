@@ -7,7 +7,7 @@ import { onKeys } from '@/ui/keys';
 import { SvgPicture } from '@/ui/SvgPicture';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
-import { useFormats } from '../shared/device';
+import { useFormats } from '../common/device';
 
 interface Props {
   graph: Graph;

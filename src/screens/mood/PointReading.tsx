@@ -12,7 +12,7 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/useAnnouncement';
-import { useFormats } from '../shared/device';
+import { useFormats } from '../common/device';
 
 interface Props {
   timeline: Timeline;

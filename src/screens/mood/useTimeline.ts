@@ -5,8 +5,8 @@ import { hasPassed, heldVisits, nextVisit } from '@/domain/visits/visits';
 import { within } from '@/domain/summary/mood';
 import type { Timeline } from '@/report/graph/frame';
 import { useIsInFront } from '@/ui/useIsInFront';
-import { useFormats, useNow } from '../shared/device';
-import { useHistory, useRecords } from '../shared/diary';
+import { useFormats, useNow } from '../common/device';
+import { useHistory, useRecords } from '../common/diary';
 
 export const SPANS = [
   { value: 7, label: '7 days' },

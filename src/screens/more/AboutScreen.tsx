@@ -4,7 +4,7 @@ import { PageTitle } from '@/ui/PageTitle';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { version } from '../../../package.json';
-import type { ScreenProps } from '../shared/navigation';
+import type { ScreenProps } from '../common/navigation';
 
 const inBrowser = Platform.OS === 'web';
 

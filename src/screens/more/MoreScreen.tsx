@@ -20,7 +20,7 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { BackupRow } from '../backup/BackupRow';
 import { CrashReportsRow } from '../crash/CrashReportsRow';
-import type { Routes } from '../shared/navigation';
+import type { Routes } from '../common/navigation';
 
 type PlainRoute = {
   [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;

@@ -6,8 +6,8 @@ import type { Visit } from '@/domain/visits/schema';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Row';
-import { useNow } from '../shared/device';
-import { useHistory } from '../shared/diary';
+import { useNow } from '../common/device';
+import { useHistory } from '../common/diary';
 
 /** Shows in the week before a visit, until both questionnaires are filled in. */
 export function QuestionnaireOffer({ visit }: { visit: Visit }) {

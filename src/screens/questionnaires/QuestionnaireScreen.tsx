@@ -16,9 +16,9 @@ import { useDialogs } from '@/ui/dialogs';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/toast';
-import { DraftNotice } from '../shared/DraftNotice';
-import type { ScreenProps } from '../shared/navigation';
-import { useDraftForm } from '../shared/useDraftForm';
+import { DraftNotice } from '../common/DraftNotice';
+import type { ScreenProps } from '../common/navigation';
+import { useDraftForm } from '../common/useDraftForm';
 import { HelpCard, HelpDialog } from './HelpOffer';
 import { QuestionCard } from './QuestionCard';
 

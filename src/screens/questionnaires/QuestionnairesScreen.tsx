@@ -17,9 +17,9 @@ import { listProps, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { useFormats, useToday } from '../shared/device';
-import { useHistory } from '../shared/diary';
-import type { ScreenProps } from '../shared/navigation';
+import { useFormats, useToday } from '../common/device';
+import { useHistory } from '../common/diary';
+import type { ScreenProps } from '../common/navigation';
 
 function scoreInWords(filled: Questionnaire) {
   const score = scoreOf(filled);

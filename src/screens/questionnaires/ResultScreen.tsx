@@ -25,10 +25,10 @@ import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { useToast } from '@/ui/toast';
-import { useFormats, useToday } from '../shared/device';
-import { useHistory } from '../shared/diary';
-import type { ScreenProps } from '../shared/navigation';
-import { useWrite } from '../shared/useWrite';
+import { useFormats, useToday } from '../common/device';
+import { useHistory } from '../common/diary';
+import type { ScreenProps } from '../common/navigation';
+import { useWrite } from '../common/useWrite';
 import { HelpCard } from './HelpOffer';
 
 export function ResultScreen({ navigation, route }: ScreenProps<'QuestionnaireResult'>) {

@@ -1,8 +1,8 @@
 import type { QuestionnaireKind } from '@/domain/questionnaires/instruments';
 import type { Day } from '@/domain/time/days';
-import type { ScreenLoaders } from '../shared/navigation';
+import type { ScreenLoaders } from '../common/navigation';
 
-declare module '../shared/navigation' {
+declare module '../common/navigation' {
   interface Routes {
     Questionnaires: undefined;
     Questionnaire: { kind: QuestionnaireKind };

@@ -6,8 +6,8 @@ import { GRACE_MS } from '@/domain/doses/doses';
 import type { Subject } from '@/domain/reminders/reminder';
 import { dayOf, toInstant } from '@/domain/time/wallClock';
 import { useDialogs } from '@/ui/dialogs';
-import { useDiary } from '../shared/diary';
-import type { Routes } from '../shared/navigation';
+import { useDiary } from '../common/diary';
+import type { Routes } from '../common/navigation';
 import { useReminders, useReminderState } from './useReminders';
 import { useSystemSettings } from './useSystemSettings';
 

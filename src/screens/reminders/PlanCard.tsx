@@ -9,7 +9,7 @@ import type { Permission } from '@/ports/notifier';
 import { Card } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { useFormats, useNow, usePorts } from '../shared/device';
+import { useFormats, useNow, usePorts } from '../common/device';
 import { useReminderState } from './useReminders';
 import { useSystemSettings } from './useSystemSettings';
 

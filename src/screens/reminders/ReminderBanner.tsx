@@ -1,8 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { currentVersion, medicationStatus } from '@/domain/medications/versions';
 import { Banner } from '@/ui/Banner';
-import { useNow } from '../shared/device';
-import { useRecords } from '../shared/diary';
+import { useNow } from '../common/device';
+import { useRecords } from '../common/diary';
 import { useReminders, useReminderState } from './useReminders';
 import { useSystemSettings } from './useSystemSettings';
 

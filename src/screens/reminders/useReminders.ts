@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { remindersOf, type ReminderState } from '@/diary/reminders/Reminders';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 
 export const useReminders = () => remindersOf(usePorts());
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useDialogs } from '@/ui/dialogs';
-import { usePorts } from '../shared/device';
+import { usePorts } from '../common/device';
 
 /** Ways into the system's settings, each absent where the device has none. */
 export function useSystemSettings() {

@@ -8,7 +8,7 @@ import { Columns } from '@/ui/Columns';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { FormText } from '../shared/FormText';
+import { FormText } from '../common/FormText';
 import type { Review } from './reviewForm';
 
 type Item = Review['items'][number];

@@ -6,7 +6,7 @@ import type { PhotoEditor } from '@/ports/photos';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { useWrite } from '../shared/useWrite';
+import { useWrite } from '../common/useWrite';
 import type { Exits } from './steps';
 import { usePhoto } from './usePhoto';
 

@@ -7,7 +7,7 @@ import type { TextReader } from '@/ports/textReader';
 import { Banner } from '@/ui/Banner';
 import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
-import { useDiary } from '../shared/diary';
+import { useDiary } from '../common/diary';
 import { ScanPreview } from './ScanPreview';
 import { type Exits, SCAN_TITLE } from './steps';
 import { usePhoto } from './usePhoto';

@@ -13,8 +13,8 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useToast } from '@/ui/toast';
 import { LastDayField } from '../meds/LastDayField';
-import { useFormats, useNow } from '../shared/device';
-import { useWrite } from '../shared/useWrite';
+import { useFormats, useNow } from '../common/device';
+import { useWrite } from '../common/useWrite';
 
 interface Props {
   medication: Medication;

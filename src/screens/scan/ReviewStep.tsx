@@ -9,7 +9,7 @@ import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import { useDraftForm } from '../shared/useDraftForm';
+import { useDraftForm } from '../common/useDraftForm';
 import { CandidateCard } from './CandidateCard';
 import { reviewSchema, untouchedReview } from './reviewForm';
 import { ScanPreview } from './ScanPreview';

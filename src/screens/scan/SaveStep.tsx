@@ -10,10 +10,10 @@ import { Card } from '@/ui/Card';
 import { useDialogs } from '@/ui/dialogs';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { useNow } from '../shared/device';
-import { useRecords } from '../shared/diary';
-import type { ScreenProps } from '../shared/navigation';
-import { useWrite } from '../shared/useWrite';
+import { useNow } from '../common/device';
+import { useRecords } from '../common/diary';
+import type { ScreenProps } from '../common/navigation';
+import { useWrite } from '../common/useWrite';
 import { RepeatCard } from './RepeatCard';
 
 /** Takes the confirmed medications through the form in turn, and asks first about a repeat. */

@@ -1,6 +1,6 @@
-import type { ScreenLoaders } from '../shared/navigation';
+import type { ScreenLoaders } from '../common/navigation';
 
-declare module '../shared/navigation' {
+declare module '../common/navigation' {
   interface Routes {
     Scan: { visitId?: string } | undefined;
     PrescriptionPhoto: { id: string };

@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 import { useEffect, useState } from 'react';
-import { useDiary } from '../shared/diary';
+import { useDiary } from '../common/diary';
 
 interface OpenedPhoto {
   jpeg: Uint8Array;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { startScan } from '@/diary/prescriptions/scan';
 import { Refusal } from '@/domain/refusal';
 import type { Photos, PhotoSource, Picked } from '@/ports/photos';
-import { useWrite } from '../shared/useWrite';
+import { useWrite } from '../common/useWrite';
 
 const UNUSABLE = 'That photo could not be opened. Try another, or enter the medication manually.';
 

@@ -1,7 +1,7 @@
 import { ALL_DAYS } from '@/domain/time/days';
 import { dotted } from '@/domain/text/words';
-import { useFormats, useNow } from '../shared/device';
-import { useHistory } from '../shared/diary';
+import { useFormats, useNow } from '../common/device';
+import { useHistory } from '../common/diary';
 
 /** "Issued 17 Mar · Scanned 18 Mar". Undefined for a photo whose scan has not been confirmed. */
 export function usePrescriptionDates(id: string): string | undefined {

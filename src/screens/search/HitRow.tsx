@@ -15,7 +15,7 @@ import { Highlighted } from '@/ui/Highlighted';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { MoodSwatch } from '@/ui/MoodSwatch';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useNow } from '../common/device';
 import { VISIT_ICONS } from '../visits/visitLooks';
 
 /** `about` stands under the title when the match is in the title itself. */

@@ -5,7 +5,7 @@ import { Chip } from '@/ui/Chip';
 import { DateField } from '@/ui/DateField';
 import { FieldError } from '@/ui/FieldError';
 import { Row } from '@/ui/Row';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useNow } from '../common/device';
 
 export interface Filters {
   type: SearchType | null;

@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from 'react';
 import { prepareSearch, type Query, search } from '@/domain/search/search';
 import { ALL_DAYS } from '@/domain/time/days';
-import { useNow } from '../shared/device';
-import { useHistory, useRecords, useSetting } from '../shared/diary';
-import { idle } from '../shared/idle';
+import { useNow } from '../common/device';
+import { useHistory, useRecords, useSetting } from '../common/diary';
+import { idle } from '../common/idle';
 
 const PREPARED_AT_A_TIME = 500;
 

@@ -15,8 +15,8 @@ import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { useFormats, useNow } from '../shared/device';
-import { useRecords } from '../shared/diary';
+import { useFormats, useNow } from '../common/device';
+import { useRecords } from '../common/diary';
 
 export function NextVisit() {
   const navigation = useNavigation();

@@ -7,8 +7,8 @@ import { CheckInCard } from '../checkIn/CheckInCard';
 import { UnsavedCheckIns } from '../checkIn/UnsavedCheckIns';
 import { TodayDoses } from '../meds/TodayDoses';
 import { ReminderBanner } from '../reminders/ReminderBanner';
-import { DamageNotice } from '../shared/DamageNotice';
-import { useFormats, useToday } from '../shared/device';
+import { DamageNotice } from '../common/DamageNotice';
+import { useFormats, useToday } from '../common/device';
 import { NextVisit } from './NextVisit';
 
 export function TodayScreen() {

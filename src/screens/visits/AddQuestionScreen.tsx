@@ -5,12 +5,12 @@ import { visitTitle } from '@/domain/visits/visits';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { useToast } from '@/ui/toast';
-import { useFormats, useNow } from '../shared/device';
-import { useRecord } from '../shared/diary';
-import { DraftNotice } from '../shared/DraftNotice';
-import { FormText } from '../shared/FormText';
-import type { ScreenProps } from '../shared/navigation';
-import { useDraftForm } from '../shared/useDraftForm';
+import { useFormats, useNow } from '../common/device';
+import { useRecord } from '../common/diary';
+import { DraftNotice } from '../common/DraftNotice';
+import { FormText } from '../common/FormText';
+import type { ScreenProps } from '../common/navigation';
+import { useDraftForm } from '../common/useDraftForm';
 import { WaitingQuestions } from './WaitingQuestions';
 
 const schema = questionSchema.pick({ text: true });

@@ -10,9 +10,9 @@ import { Card } from '@/ui/Card';
 import { CheckboxRow } from '@/ui/CheckboxRow';
 import { Row } from '@/ui/Row';
 import { useToast } from '@/ui/toast';
-import { useFormats, useNow } from '../shared/device';
-import { useRecords } from '../shared/diary';
-import { useWrite } from '../shared/useWrite';
+import { useFormats, useNow } from '../common/device';
+import { useRecords } from '../common/diary';
+import { useWrite } from '../common/useWrite';
 
 export function AgendaCard({ visit }: { visit: Visit }) {
   const navigation = useNavigation();

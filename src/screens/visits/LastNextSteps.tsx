@@ -4,8 +4,8 @@ import type { Visit } from '@/domain/visits/schema';
 import { previousVisit } from '@/domain/visits/visits';
 import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
-import { useFormats, useNow } from '../shared/device';
-import { useRecords } from '../shared/diary';
+import { useFormats, useNow } from '../common/device';
+import { useRecords } from '../common/diary';
 
 export function LastNextSteps({ visit }: { visit: Visit }) {
   const formats = useFormats();

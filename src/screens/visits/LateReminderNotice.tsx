@@ -3,7 +3,7 @@ import { remindAt } from '@/domain/reminders/plan';
 import { localTime } from '@/domain/time/wallClock';
 import type { Booking } from '@/domain/visits/schema';
 import { Banner } from '@/ui/Banner';
-import { useNow } from '../shared/device';
+import { useNow } from '../common/device';
 
 /** For a visit that is nearer than its reminder. */
 export function LateReminderNotice({ control }: { control: Control<Booking, unknown, Booking> }) {

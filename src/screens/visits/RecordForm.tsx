@@ -9,9 +9,9 @@ import { Card } from '@/ui/Card';
 import { MoodSlider } from '@/ui/MoodSlider';
 import { Section } from '@/ui/Section';
 import { useToast } from '@/ui/toast';
-import { DraftNotice } from '../shared/DraftNotice';
-import { FormText } from '../shared/FormText';
-import { useDraftForm } from '../shared/useDraftForm';
+import { DraftNotice } from '../common/DraftNotice';
+import { FormText } from '../common/FormText';
+import { useDraftForm } from '../common/useDraftForm';
 import { AgendaCard } from './AgendaCard';
 import { VisitFrame } from './VisitFrame';
 

@@ -15,12 +15,12 @@ import { Section } from '@/ui/Section';
 import { Segmented } from '@/ui/Segmented';
 import { TimeField } from '@/ui/TimeField';
 import { useToast } from '@/ui/toast';
-import { useFormats } from '../shared/device';
-import { useDiary, useRecord, useRecords } from '../shared/diary';
-import { DraftNotice } from '../shared/DraftNotice';
-import { FormText } from '../shared/FormText';
-import type { ScreenProps } from '../shared/navigation';
-import { useDraftForm } from '../shared/useDraftForm';
+import { useFormats } from '../common/device';
+import { useDiary, useRecord, useRecords } from '../common/diary';
+import { DraftNotice } from '../common/DraftNotice';
+import { FormText } from '../common/FormText';
+import type { ScreenProps } from '../common/navigation';
+import { useDraftForm } from '../common/useDraftForm';
 import { LateReminderNotice } from './LateReminderNotice';
 
 const TYPES = VISIT_TYPES.map((value) => ({ value, label: VISIT_TYPE_NAMES[value] }));

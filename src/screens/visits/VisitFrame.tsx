@@ -13,8 +13,8 @@ import { IconButton } from '@/ui/IconButton';
 import { PageTitle } from '@/ui/PageTitle';
 import { Screen } from '@/ui/Screen';
 import { useToast } from '@/ui/toast';
-import { useFormats, useNow } from '../shared/device';
-import { useWrite } from '../shared/useWrite';
+import { useFormats, useNow } from '../common/device';
+import { useWrite } from '../common/useWrite';
 import { VisitBadge, whenAndWhat } from './visitLooks';
 
 interface Props {

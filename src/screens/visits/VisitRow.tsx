@@ -3,7 +3,7 @@ import type { Visit } from '@/domain/visits/schema';
 import { visitStatus, visitTitle } from '@/domain/visits/visits';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useNow } from '../common/device';
 import { VISIT_ICONS, VisitBadge, whenAndWhat } from './visitLooks';
 
 export function VisitRow({ visit }: { visit: Visit }) {

@@ -14,8 +14,8 @@ import { IconButton } from '@/ui/IconButton';
 import { listProps, Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
 import { spacing } from '@/ui/theme';
-import { useNow } from '../shared/device';
-import { useRecords } from '../shared/diary';
+import { useNow } from '../common/device';
+import { useRecords } from '../common/diary';
 import { VisitRow } from './VisitRow';
 import { WaitingQuestions } from './WaitingQuestions';
 

@@ -6,8 +6,8 @@ import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/toast';
-import { useRecords } from '../shared/diary';
-import { useWrite } from '../shared/useWrite';
+import { useRecords } from '../common/diary';
+import { useWrite } from '../common/useWrite';
 
 export function WaitingQuestions() {
   const questions = useRecords('questions');

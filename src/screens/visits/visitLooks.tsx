@@ -11,7 +11,7 @@ import { VISIT_TYPE_NAMES } from '@/domain/visits/terms';
 import { type VisitStatus, visitStatus } from '@/domain/visits/visits';
 import { Badge } from '@/ui/Badge';
 import type { IconGlyph } from '@/ui/Icon';
-import { useFormats, useNow } from '../shared/device';
+import { useFormats, useNow } from '../common/device';
 
 export const VISIT_ICONS: Record<VisitStatus, IconGlyph> = {
   upcoming: Calendar,

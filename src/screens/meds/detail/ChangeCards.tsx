@@ -14,9 +14,9 @@ import { useDialogs } from '@/ui/dialogs';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { Row } from '@/ui/Row';
-import { useFormats, useNow } from '../../shared/device';
-import { useRecord } from '../../shared/diary';
-import { useWrite } from '../../shared/useWrite';
+import { useFormats, useNow } from '../../common/device';
+import { useRecord } from '../../common/diary';
+import { useWrite } from '../../common/useWrite';
 import { StepDialog } from '../dialogs/StepDialog';
 import { useChangeWords } from '../useChangeWords';
 

@@ -10,7 +10,7 @@ import { type DayRange, eachDay, weekdayOf } from '@/domain/time/days';
 import { Icon, type IconGlyph } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
-import { useFormats } from '../../shared/device';
+import { useFormats } from '../../common/device';
 
 /** Partly: some of the day's doses were taken and some were not. */
 export type Mark = DoseStatus | 'partly';

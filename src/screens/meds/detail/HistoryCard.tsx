@@ -6,8 +6,8 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 import { spacing } from '@/ui/theme';
-import { useFormats, useNow } from '../../shared/device';
-import { useHistory } from '../../shared/diary';
+import { useFormats, useNow } from '../../common/device';
+import { useHistory } from '../../common/diary';
 import { DoseRow } from '../doses/DoseRow';
 
 const SHOWN = 3;

@@ -11,7 +11,7 @@ import { Row } from '@/ui/Row';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import { useFormats, useNow } from '../../shared/device';
+import { useFormats, useNow } from '../../common/device';
 import { useRecentAnswers } from '../hooks';
 import { DayGrid, type Mark, MarkCell, markOf } from './DayGrid';
 

@@ -12,7 +12,7 @@ import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { useFormats, useNow } from '../../shared/device';
+import { useFormats, useNow } from '../../common/device';
 import { useRecentAnswers, useVisitShortfall } from '../hooks';
 
 const DAYS_AHEAD = 14;

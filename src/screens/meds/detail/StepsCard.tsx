@@ -9,7 +9,7 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { withText } from '@/ui/textUnits';
 import { makeStyles } from '@/ui/theme';
-import { useFormats, useNow } from '../../shared/device';
+import { useFormats, useNow } from '../../common/device';
 
 const SHOWN = 3;
 const TALLEST = 56;

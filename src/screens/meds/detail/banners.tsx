@@ -14,9 +14,9 @@ import { medicationStatus } from '@/domain/medications/versions';
 import { Banner } from '@/ui/Banner';
 import { useDialogs } from '@/ui/dialogs';
 import { useToast } from '@/ui/toast';
-import { useFormats, useNow } from '../../shared/device';
-import { useHistory } from '../../shared/diary';
-import { useWrite } from '../../shared/useWrite';
+import { useFormats, useNow } from '../../common/device';
+import { useHistory } from '../../common/diary';
+import { useWrite } from '../../common/useWrite';
 
 /** Says why no doses are due, and offers the way back. */
 export function StatusBanner({ medication }: { medication: Medication }) {

@@ -5,7 +5,7 @@ import { deleteMedication } from '@/diary/medications/medications';
 import type { Medication } from '@/domain/medications/schema';
 import { useDialogs } from '@/ui/dialogs';
 import { useToast } from '@/ui/toast';
-import { useWrite } from '../../shared/useWrite';
+import { useWrite } from '../../common/useWrite';
 
 const KEEP = {
   value: true,

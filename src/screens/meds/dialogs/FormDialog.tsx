@@ -8,8 +8,8 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { useToast } from '@/ui/toast';
-import { useDiary } from '../../shared/diary';
-import { reasonFor } from '../../shared/useWrite';
+import { useDiary } from '../../common/diary';
+import { reasonFor } from '../../common/useWrite';
 
 export interface MedicationDialogProps {
   medication: Medication;

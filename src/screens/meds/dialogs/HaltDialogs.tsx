@@ -5,8 +5,8 @@ import { MEDICATION_LIMITS } from '@/domain/medications/terms';
 import { reasonField } from '@/domain/medications/typedFields';
 import { addDays } from '@/domain/time/days';
 import { z } from '@/domain/zod';
-import { useNow } from '../../shared/device';
-import { FormText } from '../../shared/FormText';
+import { useNow } from '../../common/device';
+import { FormText } from '../../common/FormText';
 import { FormPicker } from '../fields';
 import { FormDialog, type MedicationDialogProps, useDialogForm } from './FormDialog';
 

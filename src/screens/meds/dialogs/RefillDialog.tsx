@@ -5,8 +5,8 @@ import { amountField } from '@/domain/medications/typedFields';
 import { currentVersion, endDayOf } from '@/domain/medications/versions';
 import { unitsText } from '@/domain/medications/words';
 import { z } from '@/domain/zod';
-import { useNow } from '../../shared/device';
-import { FormText } from '../../shared/FormText';
+import { useNow } from '../../common/device';
+import { FormText } from '../../common/FormText';
 import { LastDayField } from '../LastDayField';
 import { FormDialog, type MedicationDialogProps, useDialogForm } from './FormDialog';
 

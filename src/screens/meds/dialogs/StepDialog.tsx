@@ -9,8 +9,8 @@ import { unitsText } from '@/domain/medications/words';
 import { dayOf } from '@/domain/time/wallClock';
 import { z } from '@/domain/zod';
 import { Columns } from '@/ui/Columns';
-import { useFormats, useNow } from '../../shared/device';
-import { FormText } from '../../shared/FormText';
+import { useFormats, useNow } from '../../common/device';
+import { FormText } from '../../common/FormText';
 import { FormPicker } from '../fields';
 import { FormDialog, type MedicationDialogProps, useDialogForm } from './FormDialog';
 

@@ -21,8 +21,8 @@ import { Card } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { useFormats, useNow } from '../../shared/device';
-import { FormText } from '../../shared/FormText';
+import { useFormats, useNow } from '../../common/device';
+import { FormText } from '../../common/FormText';
 import { FormPicker, FormSegments, PERIOD_OPTIONS } from '../fields';
 import { FormDialog, type MedicationDialogProps, useDialogForm } from './FormDialog';
 

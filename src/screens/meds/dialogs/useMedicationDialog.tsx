@@ -1,5 +1,5 @@
 import { type ComponentType, useState } from 'react';
-import { useRecord } from '../../shared/diary';
+import { useRecord } from '../../common/diary';
 import type { MedicationDialogProps } from './FormDialog';
 
 export type MedicationDialog = ComponentType<MedicationDialogProps>;

@@ -7,7 +7,7 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import { useFormats, useNow } from '../../shared/device';
+import { useFormats, useNow } from '../../common/device';
 import { useRecentAnswers } from '../hooks';
 import { LastTaken } from './LastTaken';
 import { LogDoseButton } from './LogDoseButton';

@@ -8,8 +8,8 @@ import { daysBetween } from '@/domain/time/days';
 import { Card } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { useNow } from '../../shared/device';
-import { useRecords } from '../../shared/diary';
+import { useNow } from '../../common/device';
+import { useRecords } from '../../common/diary';
 import { useRecentAnswers } from '../hooks';
 
 export function useDaysToCatchUp() {

@@ -15,9 +15,9 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { size, spacing } from '@/ui/theme';
-import { useFormats, useNow } from '../../shared/device';
-import { useRecord } from '../../shared/diary';
-import { lazyScreen } from '../../shared/lazyScreen';
+import { useFormats, useNow } from '../../common/device';
+import { useRecord } from '../../common/diary';
+import { lazyScreen } from '../../common/lazyScreen';
 import { useAnswer } from './useAnswering';
 
 const AnswerDialog = lazyScreen(async () => (await import('../dialogs/AnswerDialog')).AnswerDialog);

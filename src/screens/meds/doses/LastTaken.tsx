@@ -1,7 +1,7 @@
 import { takenWhenText } from '@/domain/doses/words';
 import type { Medication } from '@/domain/medications/schema';
 import { Text } from '@/ui/Text';
-import { useFormats, useToday } from '../../shared/device';
+import { useFormats, useToday } from '../../common/device';
 import { useLastTaken } from '../hooks';
 
 export function LastTaken({ medication }: { medication: Medication }) {

@@ -8,9 +8,9 @@ import type { Medication } from '@/domain/medications/schema';
 import { MINUTE_MS } from '@/domain/time/wallClock';
 import { useDialogs } from '@/ui/dialogs';
 import { useToast } from '@/ui/toast';
-import { useFormats } from '../../shared/device';
-import { useDiary } from '../../shared/diary';
-import { useWrite } from '../../shared/useWrite';
+import { useFormats } from '../../common/device';
+import { useDiary } from '../../common/diary';
+import { useWrite } from '../../common/useWrite';
 import { useRecentAnswers } from '../hooks';
 
 function useUndoable() {

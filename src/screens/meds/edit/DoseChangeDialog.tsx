@@ -17,7 +17,7 @@ import { FieldError } from '@/ui/FieldError';
 import { RadioList } from '@/ui/RadioList';
 import { Section } from '@/ui/Section';
 import { TextField } from '@/ui/TextField';
-import { useFormats, useNow } from '../../shared/device';
+import { useFormats, useNow } from '../../common/device';
 import type { Editor, HowItApplies } from './useMedicationForm';
 
 const CHOICES = [

@@ -7,9 +7,9 @@ import { fold } from '@/domain/text/fold';
 import { Columns } from '@/ui/Columns';
 import { SelectField } from '@/ui/SelectField';
 import { Text } from '@/ui/Text';
-import { useNow } from '../../shared/device';
-import { useRecords } from '../../shared/diary';
-import { FormText } from '../../shared/FormText';
+import { useNow } from '../../common/device';
+import { useRecords } from '../../common/diary';
+import { FormText } from '../../common/FormText';
 import type { Editor } from './useMedicationForm';
 
 const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));

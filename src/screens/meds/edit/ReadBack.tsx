@@ -10,7 +10,7 @@ import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { IconLine } from '@/ui/IconLine';
 import { Text } from '@/ui/Text';
-import { useFormats, useNow } from '../../shared/device';
+import { useFormats, useNow } from '../../common/device';
 import { useRecentAnswers } from '../hooks';
 import type { Editor } from './useMedicationForm';
 

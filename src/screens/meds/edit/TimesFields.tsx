@@ -10,8 +10,8 @@ import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { TimeField } from '@/ui/TimeField';
-import { useFormats } from '../../shared/device';
-import { FormText } from '../../shared/FormText';
+import { useFormats } from '../../common/device';
+import { FormText } from '../../common/FormText';
 import type { MedicationForm } from './useMedicationForm';
 
 const USUAL_TIMES = ['08:00', '20:00', '14:00', '22:00', '12:00', '18:00'];

@@ -25,10 +25,10 @@ import type { Medication } from '@/domain/medications/schema';
 import { currentVersion, medicationStatus } from '@/domain/medications/versions';
 import { orRefusal } from '@/domain/orRefusal';
 import { localTime } from '@/domain/time/wallClock';
-import { useFormats, useNow } from '../../shared/device';
-import { useDiary } from '../../shared/diary';
-import type { Routes } from '../../shared/navigation';
-import { useDraftForm } from '../../shared/useDraftForm';
+import { useFormats, useNow } from '../../common/device';
+import { useDiary } from '../../common/diary';
+import type { Routes } from '../../common/navigation';
+import { useDraftForm } from '../../common/useDraftForm';
 
 export type EditParams = NonNullable<Routes['MedicationEdit']>;
 export type MedicationForm = UseFormReturn<MedicationFields, unknown, MedicationValues>;

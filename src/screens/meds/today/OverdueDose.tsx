@@ -1,7 +1,7 @@
 import { overdueDose } from '@/domain/doses/today';
 import type { Medication } from '@/domain/medications/schema';
 import { Card } from '@/ui/Card';
-import { useFormats, useNow } from '../../shared/device';
+import { useFormats, useNow } from '../../common/device';
 import { DoseRow } from '../doses/DoseRow';
 import { LastTaken } from '../doses/LastTaken';
 import { useRecentAnswers } from '../hooks';

@@ -12,9 +12,9 @@ import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { useFormats, useNow, useToday } from '../../shared/device';
-import { useSetting } from '../../shared/diary';
-import { useWrite } from '../../shared/useWrite';
+import { useFormats, useNow, useToday } from '../../common/device';
+import { useSetting } from '../../common/diary';
+import { useWrite } from '../../common/useWrite';
 import { useSupply, useVisitShortfall } from '../hooks';
 
 export function ZoneNotice() {
