@@ -1,7 +1,7 @@
 import { ascending } from '../order';
 import type { Day } from '../time/days';
 import { localTime, toInstant } from '../time/wallClock';
-import { type DateOrder, dayIn, type WrittenDate } from './cells/dates';
+import { type DateOrder, dayIn, isReadable, readDate, type WrittenDate } from './cells/dates';
 import { timeOfDayAt } from './cells/times';
 import { medicationKey } from './medications';
 import type { ImportedDose, Reading } from './reading';
@@ -15,6 +15,13 @@ function localTimeIn(order: DateOrder, date: WrittenDate) {
   const day = dayIn(order, date);
   if (!day || date.seconds === undefined) return undefined;
   return localTime({ day, time: timeOfDayAt(date.seconds) });
+}
+
+/** Where a name should be, this means that the row's cells have slipped. */
+function isDateAndTime(text: string) {
+  if (!/^\d/.test(text)) return false;
+  const date = readDate(text);
+  return isReadable(date) && date.seconds !== undefined;
 }
 
 /** Adds one day's doses. Two of a medication at one time are both kept if their amounts differ. */
@@ -34,6 +41,10 @@ export function addDoses(
     }
     if (medication === '' || medication.length > LONGEST_NAME) {
       reject(`the medication needs a name of up to ${LONGEST_NAME} characters`, medication);
+      continue;
+    }
+    if (isDateAndTime(medication)) {
+      reject('a date stands where the medication should be', medication);
       continue;
     }
 

@@ -89,6 +89,19 @@ describe('MedTimer', () => {
     ]);
   });
 
+  it('does not take a slipped date for a medication, and keeps names with figures', async () => {
+    const names = ['2024-05-13T07:00:00Z', '13/05/24 08:05', '5-HTP', 'Vitamin B 1-6-12'];
+    const file = lines('Time;Name;Dosage;Taken', ...names.map((it) => `13/05/24 08:00;${it};1;x`));
+    expect(await dosesOf(file)).toEqual([
+      '2024-05-13 08:00 5-HTP taken',
+      '2024-05-13 08:00 Vitamin B 1-6-12 taken',
+    ]);
+    expect(await unusableIn(file)).toEqual([
+      'Row 2: a date stands where the medication should be (“2024-05-13T07:00:00Z”)',
+      'Row 3: a date stands where the medication should be (“13/05/24 08:05”)',
+    ]);
+  });
+
   it('keeps two amounts at one time, and counts a repeated row once', async () => {
     const rows = ['100 mg;x', '25 mg;', '25 mg;x'].map(
       (end) => `13/05/24 08:00;Lamotrigine;${end}`,
