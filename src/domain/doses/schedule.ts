@@ -1,5 +1,6 @@
 import type { Medication, ScheduleDays } from '../medications/schema';
 import type { Unit } from '../medications/terms';
+import { startOf } from '../medications/versions';
 import { addDays, type Day, daysBetween, weekdayOf } from '../time/days';
 import { type LocalTime, minutesOf, timeOf, type TimeOfDay } from '../time/wallClock';
 
@@ -34,36 +35,30 @@ function timeOn(day: Day, moment: LocalTime): TimeOfDay {
   return moment.startsWith(day) ? timeOf(moment) : END_OF_DAY;
 }
 
+/** Plays through the day's versions in order. Each one replaces the doses still ahead of it. */
 function dosesOn({ id: medicationId, versions, trackedFrom }: Timed, day: Day): ScheduledDose[] {
-  const doses: ScheduledDose[] = [];
-  /** Their times had gone by when their version began. */
-  const passed: { dose: ScheduledDose; until: TimeOfDay }[] = [];
-  const earliest = timeOn(day, trackedFrom);
-  let until = END_OF_DAY;
+  const midnight = startOf(day);
+  const atMidnight = versions.findLastIndex(({ from }) => from <= midnight);
+  let doses: ScheduledDose[] = [];
 
-  for (let index = versions.length - 1; until > earliest; index--) {
+  for (let index = Math.max(atMidnight, 0); ; index++) {
     const version = versions[index];
     if (!version) break;
-    const { state, schedule, strength, unit } = version;
-    const from = timeOn(day, version.from);
-    if (from >= until) continue;
+    const from = timeOn(day, version.from > trackedFrom ? version.from : trackedFrom);
+    if (from === END_OF_DAY) break;
 
-    if (state === 'active' && schedule.type === 'fixed' && isDoseDay(schedule.days, day)) {
-      for (const { id: slot, time, amount } of schedule.slots) {
-        if (doses.some((dose) => dose.slot === slot)) continue;
-        const dose = { medicationId, day, time, slot, strength, amount, unit };
-        if (time < from || time < earliest) passed.push({ dose, until });
-        else if (time < until) doses.push(dose);
-        else {
-          // Moved to a time that had gone by, it keeps its old time for this one day.
-          const moved = passed.find((each) => each.dose.slot === slot && time < each.until);
-          if (moved) doses.push({ ...moved.dose, time });
-        }
-      }
+    const replaced = doses.filter(({ time }) => time >= from);
+    doses = doses.filter(({ time }) => time < from);
+    const { state, schedule, strength, unit } = version;
+    if (state !== 'active' || schedule.type !== 'fixed' || !isDoseDay(schedule.days, day)) continue;
+
+    for (const { id: slot, time: newTime, amount } of schedule.slots) {
+      // Moved to a time that has gone by, it keeps its old time for this one day.
+      const time = newTime >= from ? newTime : replaced.find((old) => old.slot === slot)?.time;
+      if (time) doses.push({ medicationId, day, time, slot, strength, amount, unit });
     }
-    until = from;
   }
-  return doses;
+  return doses.filter((dose) => dose === doses.findLast(({ slot }) => slot === dose.slot));
 }
 
 /** A dose moved past midnight by less than this is still that evening's dose. */

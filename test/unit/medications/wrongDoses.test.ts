@@ -1,5 +1,12 @@
 // Edits that could leave a dose that nobody prescribed, or take one away.
-import { correctDose, planSteps, removePlannedStep } from '@/diary/medications/medications';
+import {
+  correctDose,
+  pauseMedication,
+  planSteps,
+  removePlannedStep,
+  resumeMedication,
+  stopMedication,
+} from '@/diary/medications/medications';
 import { changesOf, changeText } from '@/domain/medications/changes';
 import { toRegimen, type TypedRegimen } from '@/domain/medications/regimen';
 import { type Taper, taperSteps } from '@/domain/medications/taper';
@@ -89,4 +96,31 @@ it.each([
   await app.edit({ regimen: tablets([time]) });
   expect(await app.day('2027-02-01')).toEqual([`${old} 50 mg pending`]);
   expect(await app.timesUntil('2027-02-03T12:00')).toEqual(reminders.map((due) => `2027-${due}`));
+});
+
+it('does not bring back a dose that fell inside a pause of a few hours', async () => {
+  const life = await prescribe(START, tablets(['08:00', '20:00']));
+  life.clock.passUntil('2027-02-01T07:30');
+  await life.diary.write((tx) => pauseMedication(tx, life.id, { resumeOn: null }));
+  life.clock.passUntil('2027-02-01T09:00');
+  await life.diary.write((tx) => resumeMedication(tx, life.id));
+  expect(await life.day('2027-02-01')).toEqual(['20:00 50 mg pending']);
+});
+
+it('does not bring back a dose that fell between a stop and a restart on one day', async () => {
+  const life = await prescribe(START, tablets(['08:00', '20:00']));
+  life.clock.passUntil('2027-02-01T07:30');
+  await life.diary.write((tx) => stopMedication(tx, life.id));
+  life.clock.passUntil('2027-02-01T09:00');
+  await life.edit({}, { restart: true });
+  expect(await life.day('2027-02-01')).toEqual(['20:00 50 mg pending']);
+});
+
+it('keeps the strength of a dose that kept its old time through a later change', async () => {
+  const life = await prescribe(START, tablets(['13:00']));
+  life.clock.passUntil('2027-02-01T10:00');
+  await life.edit({ regimen: tablets(['08:00']) });
+  life.clock.passUntil('2027-02-01T14:00');
+  await life.edit({ regimen: tablets(['08:00'], { strength: '100 mg' }) });
+  expect(await life.day('2027-02-01')).toEqual(['13:00 50 mg pending']);
 });
