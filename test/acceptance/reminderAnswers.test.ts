@@ -64,6 +64,19 @@ it('marks no dose, and says so, for a repeat that fired by a zone that the app n
   expect((await app.answers()).entries).toEqual([]);
 });
 
+it('does not call a saved answer lost when it is handed over again across the date line', async () => {
+  const app = await reminded('2027-02-04T07:00', tablets(['08:00']), { zone: 'Pacific/Honolulu' });
+  await app.awayUntil('2027-02-04T08:03');
+  const reminder = lastShown(app.device);
+  await app.press('Taken');
+  app.clock.travelTo('Pacific/Auckland');
+  await app.open();
+  await app.system.handOver(reminder, 'Taken');
+  expect(app.state().receipt).toBeUndefined();
+  expect(lastShown(app.device)).toBe(reminder);
+  expect((await app.answers()).entries).toMatchObject([{ day: '2027-02-04' }]);
+});
+
 it('still reminds for a late weekly repeat that a new plan folds into a daily one', async () => {
   const app = await reminded('2027-02-04T19:00', tablets(['08:00', '20:00']));
   app.system.alarms.lateness = () => 30 * MINUTE_MS;

@@ -6,7 +6,7 @@ import { createQueue } from '../queue';
 import type { Diary } from '../storage/Diary';
 import { lobbyOf } from '../vault/lobby';
 import { readFacts, watchFacts } from './facts';
-import { type Need, noteAsking, notePress, type ReminderLobby } from './inbox';
+import { type Need, noteAsking, notePress, type ReminderLobby, wasNoted } from './inbox';
 
 /** Long enough for the screen to draw what was just saved. */
 const AFTER_FRAME_MS = 150;
@@ -91,7 +91,9 @@ export class Reminders {
         return this.reportUnsaved(subject);
       }
     } else {
-      await this.reportUnsaved(subject);
+      // A press that was saved before a journey may be handed over again after it.
+      const isSaved = await wasNoted(this.lobby, response).catch(() => false);
+      if (!isSaved) await this.reportUnsaved(subject);
     }
     // A plan is already waiting if the press has brought the app to the front.
     await this.plan({ unattended: this.timer === undefined });

@@ -26,6 +26,12 @@ const SNOOZE_KEPT_MS = 24 * HOUR_MS;
 export const readInbox = async (lobby: ReminderLobby) =>
   (await lobby.read<Inbox>('reminderInbox')) ?? EMPTY;
 
+const pressKey = ({ action, id, deliveredAt }: ReminderResponse) =>
+  `${action} ${id} ${deliveredAt}`;
+
+export const wasNoted = async (lobby: ReminderLobby, response: ReminderResponse) =>
+  (await readInbox(lobby)).seen.includes(pressKey(response));
+
 /** Resolves false for a press that was noted before. */
 export async function notePress(
   lobby: ReminderLobby,
@@ -33,7 +39,7 @@ export async function notePress(
   due: LocalTime,
   now: Now,
 ) {
-  const press = `${response.action} ${response.id} ${response.deliveredAt}`;
+  const press = pressKey(response);
   let isNew = false;
   await lobby.update<Inbox>('reminderInbox', (inbox = EMPTY) => {
     isNew = !inbox.seen.includes(press);
