@@ -64,17 +64,35 @@ it('marks no dose, and says so, for a repeat that fired by a zone that the app n
   expect((await app.answers()).entries).toEqual([]);
 });
 
-it('does not call a saved answer lost when it is handed over again across the date line', async () => {
-  const app = await reminded('2027-02-04T07:00', tablets(['08:00']), { zone: 'Pacific/Honolulu' });
-  await app.awayUntil('2027-02-04T08:03');
-  const reminder = lastShown(app.device);
-  await app.press('Taken');
-  app.clock.travelTo('Pacific/Auckland');
-  await app.open();
-  await app.system.handOver(reminder, 'Taken');
-  expect(app.state().receipt).toBeUndefined();
-  expect(lastShown(app.device)).toBe(reminder);
-  expect((await app.answers()).entries).toMatchObject([{ day: '2027-02-04' }]);
+describe('a Taken response redelivered after crossing the date line', () => {
+  async function redeliverResponse() {
+    const app = await reminded('2027-02-04T07:00', tablets(['08:00']), {
+      zone: 'Pacific/Honolulu',
+    });
+    await app.awayUntil('2027-02-04T08:03');
+    const reminder = lastShown(app.device);
+    await app.press('Taken');
+    app.clock.travelTo('Pacific/Auckland');
+    await app.open();
+    await app.system.handOver(reminder, 'Taken');
+    return { app, reminder };
+  }
+
+  it('shows no save error in the app', async () => {
+    const { app } = await redeliverResponse();
+    expect(app.state().receipt).toBeUndefined();
+  });
+
+  it('posts no new notification', async () => {
+    const { app, reminder } = await redeliverResponse();
+    expect(lastShown(app.device)).toBe(reminder);
+  });
+
+  it('stores one answer with the original date', async () => {
+    const { app } = await redeliverResponse();
+    const { entries } = await app.answers();
+    expect(entries).toMatchObject([{ day: '2027-02-04' }]);
+  });
 });
 
 it('still reminds for a late weekly repeat that a new plan folds into a daily one', async () => {

@@ -6,7 +6,7 @@ import { createQueue } from '../queue';
 import type { Diary } from '../storage/Diary';
 import { lobbyOf } from '../vault/lobby';
 import { readFacts, watchFacts } from './facts';
-import { type Need, noteAsking, notePress, type ReminderLobby, wasNoted } from './inbox';
+import { isResponseRecorded, type Need, noteAsking, notePress, type ReminderLobby } from './inbox';
 
 /** Long enough for the screen to draw what was just saved. */
 const AFTER_FRAME_MS = 150;
@@ -91,9 +91,9 @@ export class Reminders {
         return this.reportUnsaved(subject);
       }
     } else {
-      // A press that was saved before a journey may be handed over again after it.
-      const isSaved = await wasNoted(this.lobby, response).catch(() => false);
-      if (!isSaved) await this.reportUnsaved(subject);
+      // The OS can redeliver a recorded `response` after a time zone change makes its date ambiguous.
+      const isDuplicate = await isResponseRecorded(this.lobby, response).catch(() => false);
+      if (!isDuplicate) await this.reportUnsaved(subject);
     }
     // A plan is already waiting if the press has brought the app to the front.
     await this.plan({ unattended: this.timer === undefined });

@@ -26,11 +26,14 @@ const SNOOZE_KEPT_MS = 24 * HOUR_MS;
 export const readInbox = async (lobby: ReminderLobby) =>
   (await lobby.read<Inbox>('reminderInbox')) ?? EMPTY;
 
-const pressKey = ({ action, id, deliveredAt }: ReminderResponse) =>
-  `${action} ${id} ${deliveredAt}`;
+function getResponseKey({ action, id, deliveredAt }: ReminderResponse): string {
+  return `${action} ${id} ${deliveredAt}`;
+}
 
-export const wasNoted = async (lobby: ReminderLobby, response: ReminderResponse) =>
-  (await readInbox(lobby)).seen.includes(pressKey(response));
+export async function isResponseRecorded(lobby: ReminderLobby, response: ReminderResponse) {
+  const inbox = await readInbox(lobby);
+  return inbox.seen.includes(getResponseKey(response));
+}
 
 /** Resolves false for a press that was noted before. */
 export async function notePress(
@@ -39,12 +42,12 @@ export async function notePress(
   due: LocalTime,
   now: Now,
 ) {
-  const press = pressKey(response);
+  const responseKey = getResponseKey(response);
   let isNew = false;
   await lobby.update<Inbox>('reminderInbox', (inbox = EMPTY) => {
-    isNew = !inbox.seen.includes(press);
+    isNew = !inbox.seen.includes(responseKey);
     if (!isNew) return inbox;
-    const seen = [...inbox.seen, press].slice(-PRESSES_REMEMBERED);
+    const seen = [...inbox.seen, responseKey].slice(-PRESSES_REMEMBERED);
     const snoozes = inbox.snoozes.filter(
       (snooze) => snooze.due !== due && Math.abs(snooze.until - now.at) < SNOOZE_KEPT_MS,
     );

@@ -1,8 +1,8 @@
-import type { Medication, ScheduleDays } from '../medications/schema';
+import type { Medication, ScheduleDays, Version } from '../medications/schema';
 import type { Unit } from '../medications/terms';
 import { startOf } from '../medications/versions';
 import { addDays, type Day, daysBetween, weekdayOf } from '../time/days';
-import { type LocalTime, minutesOf, timeOf, type TimeOfDay } from '../time/wallClock';
+import { dayOf, type LocalTime, minutesOf, timeOf, type TimeOfDay } from '../time/wallClock';
 
 /** All that the dose calculation needs. It holds no name. */
 export type Timed = Pick<Medication, 'id' | 'versions' | 'trackedFrom'>;
@@ -35,30 +35,39 @@ function timeOn(day: Day, moment: LocalTime): TimeOfDay {
   return moment.startsWith(day) ? timeOf(moment) : END_OF_DAY;
 }
 
-/** Plays through the day's versions in order. Each one replaces the doses still ahead of it. */
-function dosesOn({ id: medicationId, versions, trackedFrom }: Timed, day: Day): ScheduledDose[] {
-  const midnight = startOf(day);
-  const atMidnight = versions.findLastIndex(({ from }) => from <= midnight);
+/** Returns the versions that apply during any part of `day`. `versions` is sorted by `from`. */
+function getVersionsForDay(versions: readonly Version[], day: Day): Version[] {
+  const dayStart = startOf(day);
+  const firstIndex = versions.findLastIndex((version) => version.from <= dayStart);
+  const lastIndex = versions.findLastIndex((version) => dayOf(version.from) <= day);
+  return versions.slice(Math.max(firstIndex, 0), lastIndex + 1);
+}
+
+/** A slot rescheduled after its dose was due appears twice in `doses`. */
+function keepLastDosePerSlot(doses: ScheduledDose[]): ScheduledDose[] {
+  return doses.filter((dose) => dose === doses.findLast(({ slot }) => slot === dose.slot));
+}
+
+/** Applies the versions for `day` in order. Each supersedes the doses due from its start time. */
+function computeDosesForDay(medication: Timed, day: Day): ScheduledDose[] {
+  const { id: medicationId, versions, trackedFrom } = medication;
   let doses: ScheduledDose[] = [];
 
-  for (let index = Math.max(atMidnight, 0); ; index++) {
-    const version = versions[index];
-    if (!version) break;
-    const from = timeOn(day, version.from > trackedFrom ? version.from : trackedFrom);
-    if (from === END_OF_DAY) break;
-
-    const replaced = doses.filter(({ time }) => time >= from);
-    doses = doses.filter(({ time }) => time < from);
-    const { state, schedule, strength, unit } = version;
+  for (const { from, state, schedule, strength, unit } of getVersionsForDay(versions, day)) {
+    const startTime = timeOn(day, from > trackedFrom ? from : trackedFrom);
+    const supersededDoses = doses.filter((dose) => dose.time >= startTime);
+    doses = doses.filter((dose) => dose.time < startTime);
     if (state !== 'active' || schedule.type !== 'fixed' || !isDoseDay(schedule.days, day)) continue;
 
-    for (const { id: slot, time: newTime, amount } of schedule.slots) {
-      // Moved to a time that has gone by, it keeps its old time for this one day.
-      const time = newTime >= from ? newTime : replaced.find((old) => old.slot === slot)?.time;
-      if (time) doses.push({ medicationId, day, time, slot, strength, amount, unit });
+    for (const slot of schedule.slots) {
+      // A slot rescheduled to before `startTime` keeps its previous time on `day`.
+      const previousTime = supersededDoses.find((dose) => dose.slot === slot.id)?.time;
+      const time = slot.time >= startTime ? slot.time : previousTime;
+      if (time === undefined) continue;
+      doses.push({ medicationId, day, time, slot: slot.id, strength, amount: slot.amount, unit });
     }
   }
-  return doses.filter((dose) => dose === doses.findLast(({ slot }) => slot === dose.slot));
+  return keepLastDosePerSlot(doses);
 }
 
 /** A dose moved past midnight by less than this is still that evening's dose. */
@@ -69,10 +78,10 @@ const followsInOneNight = (evening: TimeOfDay, time: TimeOfDay) =>
 
 /** The doses that a medication's versions make due on one day. A moved time is due once. */
 export function scheduledOn(medication: Timed, day: Day): ScheduledDose[] {
-  const doses = dosesOn(medication, day);
+  const doses = computeDosesForDay(medication, day);
   if (doses.every(({ time }) => time >= SAME_NIGHT) || medication.versions.length === 1)
     return doses;
-  const lastNight = dosesOn(medication, addDays(day, -1));
+  const lastNight = computeDosesForDay(medication, addDays(day, -1));
   return doses.filter(({ slot, time }) =>
     lastNight.every((earlier) => earlier.slot !== slot || !followsInOneNight(earlier.time, time)),
   );

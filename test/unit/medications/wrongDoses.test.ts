@@ -98,29 +98,29 @@ it.each([
   expect(await app.timesUntil('2027-02-03T12:00')).toEqual(reminders.map((due) => `2027-${due}`));
 });
 
-it('does not bring back a dose that fell inside a pause of a few hours', async () => {
-  const life = await prescribe(START, tablets(['08:00', '20:00']));
-  life.clock.passUntil('2027-02-01T07:30');
-  await life.diary.write((tx) => pauseMedication(tx, life.id, { resumeOn: null }));
-  life.clock.passUntil('2027-02-01T09:00');
-  await life.diary.write((tx) => resumeMedication(tx, life.id));
-  expect(await life.day('2027-02-01')).toEqual(['20:00 50 mg pending']);
+it('excludes a dose scheduled between a pause and a same-day resume', async () => {
+  const fixture = await prescribe(START, tablets(['08:00', '20:00']));
+  fixture.clock.passUntil('2027-02-01T07:30');
+  await fixture.diary.write((tx) => pauseMedication(tx, fixture.id, { resumeOn: null }));
+  fixture.clock.passUntil('2027-02-01T09:00');
+  await fixture.diary.write((tx) => resumeMedication(tx, fixture.id));
+  expect(await fixture.day('2027-02-01')).toEqual(['20:00 50 mg pending']);
 });
 
-it('does not bring back a dose that fell between a stop and a restart on one day', async () => {
-  const life = await prescribe(START, tablets(['08:00', '20:00']));
-  life.clock.passUntil('2027-02-01T07:30');
-  await life.diary.write((tx) => stopMedication(tx, life.id));
-  life.clock.passUntil('2027-02-01T09:00');
-  await life.edit({}, { restart: true });
-  expect(await life.day('2027-02-01')).toEqual(['20:00 50 mg pending']);
+it('excludes a dose scheduled between a stop and a same-day restart', async () => {
+  const fixture = await prescribe(START, tablets(['08:00', '20:00']));
+  fixture.clock.passUntil('2027-02-01T07:30');
+  await fixture.diary.write((tx) => stopMedication(tx, fixture.id));
+  fixture.clock.passUntil('2027-02-01T09:00');
+  await fixture.edit({}, { restart: true });
+  expect(await fixture.day('2027-02-01')).toEqual(['20:00 50 mg pending']);
 });
 
-it('keeps the strength of a dose that kept its old time through a later change', async () => {
-  const life = await prescribe(START, tablets(['13:00']));
-  life.clock.passUntil('2027-02-01T10:00');
-  await life.edit({ regimen: tablets(['08:00']) });
-  life.clock.passUntil('2027-02-01T14:00');
-  await life.edit({ regimen: tablets(['08:00'], { strength: '100 mg' }) });
-  expect(await life.day('2027-02-01')).toEqual(['13:00 50 mg pending']);
+it('does not apply a later strength change to a rescheduled dose that is past due', async () => {
+  const fixture = await prescribe(START, tablets(['13:00']));
+  fixture.clock.passUntil('2027-02-01T10:00');
+  await fixture.edit({ regimen: tablets(['08:00']) });
+  fixture.clock.passUntil('2027-02-01T14:00');
+  await fixture.edit({ regimen: tablets(['08:00'], { strength: '100 mg' }) });
+  expect(await fixture.day('2027-02-01')).toEqual(['13:00 50 mg pending']);
 });
