@@ -1,6 +1,5 @@
 import type { Medication, ScheduleDays, Version } from '../medications/schema';
 import type { Unit } from '../medications/terms';
-import { startOf } from '../medications/versions';
 import { addDays, type Day, daysBetween, weekdayOf } from '../time/days';
 import { dayOf, type LocalTime, minutesOf, timeOf, type TimeOfDay } from '../time/wallClock';
 
@@ -35,10 +34,9 @@ function timeOn(day: Day, moment: LocalTime): TimeOfDay {
   return moment.startsWith(day) ? timeOf(moment) : END_OF_DAY;
 }
 
-/** Returns the versions that apply during any part of `day`. `versions` is sorted by `from`. */
+/** Returns the last version before `day` and all versions on it. `versions` is sorted by `from`. */
 function getVersionsForDay(versions: readonly Version[], day: Day): Version[] {
-  const dayStart = startOf(day);
-  const firstIndex = versions.findLastIndex((version) => version.from <= dayStart);
+  const firstIndex = versions.findLastIndex((version) => version.from < day);
   const lastIndex = versions.findLastIndex((version) => dayOf(version.from) <= day);
   return versions.slice(Math.max(firstIndex, 0), lastIndex + 1);
 }
