@@ -1,3 +1,4 @@
+import { selectTab } from './support/controls';
 import { expectAccessible } from './support/axe';
 import { openFreshDiary } from './support/diary';
 import { enlargeText, expectSoundLayout } from './support/layout';
@@ -8,7 +9,7 @@ test('a screen that fails gives a calm way back, and Sentry is never fetched', a
   page.on('request', (request) => requested.push(request.url()));
   await openFreshDiary(page);
   async function openAbout() {
-    await page.getByRole('tab', { name: 'More' }).click();
+    await selectTab(page, 'More');
     await expect(page.getByRole('switch', { name: 'Crash reports' })).not.toBeChecked();
     await page.getByRole('button', { name: 'About and privacy' }).click();
   }

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { DAYLIO_HEADER, IMPORT_FILES, lines, tenYearsOfMoods } from '../support/importFiles';
+import { selectTab } from './support/controls';
 import { expectAccessible } from './support/axe';
 import { openFreshDiary } from './support/diary';
 import { chooseImport } from './support/import';
@@ -13,7 +14,7 @@ const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
 async function openFromMore(page: Page, row: RegExp) {
-  await page.getByRole('tab', { name: 'More' }).click();
+  await selectTab(page, 'More');
   await press(page, row);
 }
 

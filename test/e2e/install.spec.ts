@@ -1,7 +1,7 @@
 import { cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { button } from './support/controls';
+import { button, selectTab } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { staticHost, type StaticHost } from './support/staticHost';
 import { expect, test as base } from './support/test';
@@ -56,7 +56,7 @@ async function checkIn(page: Page) {
 
 /** About is one of the screens whose code is fetched only when it is opened. */
 async function openAbout(page: Page) {
-  await page.getByRole('tab', { name: 'More' }).click();
+  await selectTab(page, 'More');
   await button(page, /^About/).click();
   await expect(page.getByRole('heading', { name: /^About/ })).toBeVisible();
 }

@@ -1,6 +1,6 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import { expectAccessible } from './support/axe';
-import { button, visible } from './support/controls';
+import { button, visible, selectTab } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { enlargeText, expectSoundLayout } from './support/layout';
 import { expect, test } from './support/test';
@@ -19,7 +19,7 @@ async function addTwiceDaily(page: Page) {
 }
 
 async function openNotifications(page: Page) {
-  await page.getByRole('tab', { name: 'More' }).click();
+  await selectTab(page, 'More');
   await button(page, /^Notifications/).click();
 }
 
@@ -67,7 +67,7 @@ test.describe('with notifications allowed', () => {
     await expect.poll(() => onShow(page)).toEqual(['This is a test reminder']);
 
     await button(page, 'Back').click();
-    await page.getByRole('tab', { name: 'Today' }).click();
+    await selectTab(page, 'Today');
     await expect(button(page, /^Taken 08:\d\d, Buspirone, today at 08:00/)).toBeVisible();
   });
 });
@@ -79,10 +79,10 @@ test('check 8: with permission denied, Meds and Today say so and a dose can stil
   // Granting some permissions denies all the others.
   await context.grantPermissions([]);
   await addTwiceDaily(page);
-  await page.getByRole('tab', { name: 'Meds' }).click();
+  await selectTab(page, 'Meds');
   await expect(page.getByText(/^Active/)).toBeVisible();
   await expect(visible(page, /site settings/).last()).toBeInViewport();
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await selectTab(page, 'Today');
   await expect(visible(page, 'Notifications are off').first()).toBeInViewport();
   await button(page, 'Taken, Buspirone, today at 08:00').click();
   await expect(button(page, /^Taken 07:3\d/)).toBeVisible();

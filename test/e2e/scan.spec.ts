@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { selectTab } from './support/controls';
 import { expectAccessible } from './support/axe';
 import { openFreshDiary } from './support/diary';
 import { enlargeText, expectSoundLayout } from './support/layout';
@@ -11,7 +12,7 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 async function openScan(page: Page) {
-  await page.getByRole('tab', { name: 'Meds' }).click();
+  await selectTab(page, 'Meds');
   await button(page, 'Scan prescription').click();
 }
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, field, heading } from './support/controls';
+import { button, field, heading, selectTab } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { expect, test } from './support/test';
 
@@ -20,7 +20,7 @@ test('check 1: a fresh diary is empty and offers to add', async ({ page }) => {
   await expect(page.getByText('No medications or visits yet')).toBeVisible();
   await expect(button(page, 'Add medication')).toBeVisible();
   await expect(button(page, 'Add visit')).toBeVisible();
-  await page.getByRole('tab', { name: 'Visits' }).click();
+  await selectTab(page, 'Visits');
   await expect(page.getByText('No visits yet')).toBeVisible();
 });
 
@@ -42,7 +42,7 @@ test('checks 4 and 9: a visit is prepared, recorded and found again', async ({ p
   await expect(page.getByText('Recorded', { exact: true })).toBeVisible();
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Visits' }).click();
+  await selectTab(page, 'Visits');
   await button(page, 'Search').click();
   await page.getByRole('searchbox').fill('DOSAGE at 50mg');
   await expect(heading(page, 'Visits · 1')).toBeVisible();
@@ -53,7 +53,7 @@ test('checks 4 and 9: a visit is prepared, recorded and found again', async ({ p
 
 test('the browser’s Back retraces the screens and keeps what was typed', async ({ page }) => {
   const address = page.url();
-  await page.getByRole('tab', { name: 'Visits' }).click();
+  await selectTab(page, 'Visits');
   await button(page, 'Add visit').click();
   await fillVisit(page);
   expect(page.url()).toBe(address);

@@ -62,3 +62,9 @@ export async function openFromMore(page: Page, row: Name) {
   await press('More', 'tab');
   await press(row);
 }
+
+/** Navigation runs one frame after the click. Until then, locators match the previous screen. */
+export async function selectTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+  await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
+}
