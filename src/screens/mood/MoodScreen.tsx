@@ -16,7 +16,6 @@ import { PageTitle } from '@/ui/PageTitle';
 import { Row } from '@/ui/Row';
 import { listProps, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { Segmented } from '@/ui/Segmented';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
@@ -24,7 +23,8 @@ import { useFormats } from '../common/device';
 import { useSnapshot } from '../common/diary';
 import { CheckInRow } from './CheckInRow';
 import { GraphCard } from './GraphCard';
-import { type Span, SPANS, useTimeline } from './useTimeline';
+import { RangeSelector } from './RangeSelector';
+import { type Span, useTimeline } from './useTimeline';
 
 export function MoodScreen() {
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function MoodScreen() {
   const [span, setSpan] = useState<Span>(30);
   const [withRatings, setWithRatings] = useState(false);
   const hasCheckIns = useSnapshot(({ shelves }) => shelves.checkIns.size > 0);
-  const timeline = useTimeline(useDeferredValue(span), useDeferredValue(withRatings));
+  const timeline = useTimeline(span, useDeferredValue(withRatings));
   const entries = timeline?.checkIns.entries;
   const newestFirst = useMemo(() => entries?.toReversed() ?? [], [entries]);
   const checkIn = () => navigation.navigate('CheckIn');
@@ -48,7 +48,7 @@ export function MoodScreen() {
           <IconButton icon={Plus} label="Add check-in" variant="primary" onPress={checkIn} />
         }
       />
-      <Segmented label="Range" options={SPANS} value={span} onChange={setSpan} />
+      <RangeSelector initialSpan={span} onChange={setSpan} />
       {hasCheckIns ? (
         <GraphCard timeline={timeline} />
       ) : (
