@@ -14,3 +14,18 @@ export const inBatches = <Item>(items: readonly Item[], size: number) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
+
+/** Binary search for the last match, or -1. In `items`, all matches precede all other items. */
+export function findLastIndexSorted<Item>(
+  items: readonly Item[],
+  isMatch: (item: Item) => boolean,
+): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isMatch(items[middle] as Item)) low = middle + 1;
+    else high = middle;
+  }
+  return low - 1;
+}

@@ -60,3 +60,21 @@ export function historyIn<Entry extends { day: string }>(
   }
   return { entries, unreadable };
 }
+
+/** Memoizes `historyIn`: the result keeps its identity until a month in `range` changes. */
+export function createHistorySelector<Entry extends { day: string }>(range: DayRange) {
+  let lastShelf: Shelf<Entry> | undefined;
+  let history: History<Entry> | undefined;
+
+  return function selectHistory(shelf: Shelf<Entry>) {
+    if (!lastShelf || !haveSamePages(lastShelf, shelf, range)) history = historyIn(shelf, range);
+    lastShelf = shelf;
+    return history;
+  };
+}
+
+function haveSamePages(first: Shelf<unknown>, second: Shelf<unknown>, range: DayRange): boolean {
+  if (first === second) return true;
+  const months = [...monthsIn(first, range), ...monthsIn(second, range)];
+  return months.every((month) => first.get(month) === second.get(month));
+}

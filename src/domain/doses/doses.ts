@@ -1,3 +1,4 @@
+import { groupBy, inBatches } from '../lists';
 import type { Unit } from '../medications/terms';
 import { currentVersion } from '../medications/versions';
 import { ascending } from '../order';
@@ -45,6 +46,33 @@ function isPending(dose: ScheduledDose, medication: Timed, now: Now): boolean {
   return dose.day > now.day || now.at < toInstant(due, now.zone) + GRACE_MS;
 }
 
+/** Indexes `answers` once, and returns a function that computes one day's doses in time order. */
+function createDoseCalculator(medications: readonly Timed[], answers: History<Answer>, now: Now) {
+  const medicationIds = new Set(medications.map(({ id }) => id));
+  const answersByDay = groupBy(
+    answers.entries.filter((answer) => medicationIds.has(answer.medicationId)),
+    (answer) => answer.day,
+  );
+
+  const yesterday = addDays(now.day, -1);
+  function getUnansweredStatus(dose: ScheduledDose, medication: Timed): DoseStatus {
+    if (dose.day >= yesterday && isPending(dose, medication, now)) return 'pending';
+    return answers.unreadable.includes(monthOf(dose.day)) ? 'unreadable' : 'missed';
+  }
+
+  return function computeDoses(day: Day): Dose[] {
+    const dayAnswers: Answer[] = answersByDay.get(day) ?? [];
+    const doses = dayAnswers.map((answer) => toDose(answer, answer.outcome, answer));
+    for (const medication of medications) {
+      for (const dose of scheduledOn(medication, day)) {
+        if (dayAnswers.some((answer) => isAnswerTo(answer, dose))) continue;
+        doses.push(toDose(dose, getUnansweredStatus(dose, medication), null));
+      }
+    }
+    return doses.sort(byTime);
+  };
+}
+
 /**
  * Every dose of these medications in a bounded range, oldest first. Pending and missed doses are
  * worked out on each read, so neither a month away nor a wrong clock leaves a mark.
@@ -55,32 +83,26 @@ export function dosesIn(
   range: DayRange,
   now: Now,
 ): Dose[] {
-  const wanted = new Set(medications.map(({ id }) => id));
-  const answersByDay = new Map<Day, Answer[]>();
-  for (const answer of answers.entries) {
-    if (!wanted.has(answer.medicationId)) continue;
-    const sameDay = answersByDay.get(answer.day);
-    if (sameDay) sameDay.push(answer);
-    else answersByDay.set(answer.day, [answer]);
-  }
+  if (medications.length === 0) return [];
+  return eachDay(range).flatMap(createDoseCalculator(medications, answers, now));
+}
 
-  const yesterday = addDays(now.day, -1);
-  function unansweredStatus(dose: ScheduledDose, medication: Timed): DoseStatus {
-    if (dose.day >= yesterday && isPending(dose, medication, now)) return 'pending';
-    return answers.unreadable.includes(monthOf(dose.day)) ? 'unreadable' : 'missed';
-  }
+const DAYS_PER_BATCH = 60;
 
-  const all: Dose[] = [];
-  for (const day of eachDay(range)) {
-    const given = answersByDay.get(day) ?? [];
-    const doses = given.map((answer) => toDose(answer, answer.outcome, answer));
-    for (const medication of medications) {
-      for (const dose of scheduledOn(medication, day)) {
-        if (given.some((answer) => isAnswerTo(answer, dose))) continue;
-        doses.push(toDose(dose, unansweredStatus(dose, medication), null));
-      }
-    }
-    all.push(...doses.sort(byTime));
+/** `dosesIn` for a range of any length: it awaits `pause` before each batch of days. */
+export async function computeDosesInBatches(
+  medications: readonly Timed[],
+  answers: History<Answer>,
+  range: DayRange,
+  now: Now,
+  pause: () => Promise<void>,
+): Promise<Dose[]> {
+  if (medications.length === 0) return [];
+  const computeDoses = createDoseCalculator(medications, answers, now);
+  const doses: Dose[] = [];
+  for (const days of inBatches(eachDay(range), DAYS_PER_BATCH)) {
+    await pause();
+    for (const day of days) doses.push(...computeDoses(day));
   }
-  return all;
+  return doses;
 }

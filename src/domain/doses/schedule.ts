@@ -1,7 +1,8 @@
+import { findLastIndexSorted } from '../lists';
 import type { Medication, ScheduleDays, Version } from '../medications/schema';
 import type { Unit } from '../medications/terms';
 import { addDays, type Day, daysBetween, weekdayOf } from '../time/days';
-import { dayOf, type LocalTime, minutesOf, timeOf, type TimeOfDay } from '../time/wallClock';
+import { type LocalTime, minutesOf, timeOf, type TimeOfDay } from '../time/wallClock';
 
 /** All that the dose calculation needs. It holds no name. */
 export type Timed = Pick<Medication, 'id' | 'versions' | 'trackedFrom'>;
@@ -36,9 +37,10 @@ function timeOn(day: Day, moment: LocalTime): TimeOfDay {
 
 /** Returns the last version before `day` and all versions on it. `versions` is sorted by `from`. */
 function getVersionsForDay(versions: readonly Version[], day: Day): Version[] {
-  const firstIndex = versions.findLastIndex((version) => version.from < day);
-  const lastIndex = versions.findLastIndex((version) => dayOf(version.from) <= day);
-  return versions.slice(Math.max(firstIndex, 0), lastIndex + 1);
+  const firstIndex = findLastIndexSorted(versions, (version) => version.from < day);
+  let endIndex = firstIndex + 1;
+  while (versions[endIndex]?.from.startsWith(day)) endIndex++;
+  return versions.slice(Math.max(firstIndex, 0), endIndex);
 }
 
 /** A slot rescheduled after its dose was due appears twice in `doses`. */
@@ -49,9 +51,10 @@ function keepLastDosePerSlot(doses: ScheduledDose[]): ScheduledDose[] {
 /** Applies the versions for `day` in order. Each supersedes the doses due from its start time. */
 function computeDosesForDay(medication: Timed, day: Day): ScheduledDose[] {
   const { id: medicationId, versions, trackedFrom } = medication;
+  const versionsForDay = getVersionsForDay(versions, day);
   let doses: ScheduledDose[] = [];
 
-  for (const { from, state, schedule, strength, unit } of getVersionsForDay(versions, day)) {
+  for (const { from, state, schedule, strength, unit } of versionsForDay) {
     const startTime = timeOn(day, from > trackedFrom ? from : trackedFrom);
     const supersededDoses = doses.filter((dose) => dose.time >= startTime);
     doses = doses.filter((dose) => dose.time < startTime);
@@ -65,7 +68,7 @@ function computeDosesForDay(medication: Timed, day: Day): ScheduledDose[] {
       doses.push({ medicationId, day, time, slot: slot.id, strength, amount: slot.amount, unit });
     }
   }
-  return keepLastDosePerSlot(doses);
+  return versionsForDay.length > 1 ? keepLastDosePerSlot(doses) : doses;
 }
 
 /** A dose moved past midnight by less than this is still that evening's dose. */

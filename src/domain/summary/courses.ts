@@ -1,13 +1,10 @@
 import { type Adherence, adherenceOf } from '../doses/adherence';
-import { type Dose, dosesIn } from '../doses/doses';
-import type { Answer } from '../doses/schema';
+import type { Dose } from '../doses/doses';
 import { type Change, changesOf, doseSteps } from '../medications/changes';
 import type { Medication, Version } from '../medications/schema';
 import { medicationName, versionAt } from '../medications/versions';
 import { ascending } from '../order';
-import type { History } from '../records';
 import type { DayRange } from '../time/days';
-import type { Now } from '../time/wallClock';
 import { groupBy } from '../lists';
 
 /** One medication over a range of days. */
@@ -51,16 +48,14 @@ function courseOf(medication: Medication, doses: Dose[], range: DayRange): Cours
 }
 
 /** The medications that were taken or paused in a range: by name, with as-needed ones last. */
-export function coursesIn(
+export function buildCourses(
   medications: readonly Medication[],
-  answers: History<Answer>,
+  allDoses: readonly Dose[],
   range: DayRange,
-  now: Now,
 ): Course[] {
-  if (medications.length === 0) return [];
-  const doses = groupBy(dosesIn(medications, answers, range, now), (dose) => dose.medicationId);
+  const dosesById = groupBy(allDoses, (dose) => dose.medicationId);
   return medications
-    .map((medication) => courseOf(medication, doses.get(medication.id) ?? [], range))
+    .map((medication) => courseOf(medication, dosesById.get(medication.id) ?? [], range))
     .filter(
       ({ steps, doses, latest }) => steps.length + doses.length > 0 || latest.state === 'paused',
     )

@@ -1,15 +1,16 @@
 import { adherenceOf } from '../doses/adherence';
+import { computeDosesInBatches, type Dose, dosesIn } from '../doses/doses';
 import { runsOutBy, supplyOf } from '../medications/supply';
 import { monthOf } from '../time/days';
 import type { Now } from '../time/wallClock';
-import { coursesIn } from './courses';
+import { buildCourses } from './courses';
 import { moodFigures } from './mood';
 import { trendsOf } from './results';
 import type { Selection } from './selection';
 import { ratingsIn, sideEffectsIn } from './symptoms';
 import { triedOf } from './tried';
 
-export type Summary = ReturnType<typeof summarise>;
+export type Summary = ReturnType<typeof buildSummary>;
 
 /** What is low today or will not last until the visit. It says nothing about an earlier visit. */
 function lowSupplies({ purpose, range, visit, medications, answers }: Selection, now: Now) {
@@ -21,11 +22,10 @@ function lowSupplies({ purpose, range, visit, medications, answers }: Selection,
   });
 }
 
-/** Every figure of a summary, for the visit's card and the PDF alike. */
-export function summarise(selection: Selection, now: Now) {
+function buildSummary(selection: Selection, allDoses: readonly Dose[], now: Now) {
   const { medications, answers, tried, ...shown } = selection;
   const { checkIns, days } = selection;
-  const courses = coursesIn(medications, answers, days, now);
+  const courses = buildCourses(medications, allDoses, days);
   return {
     ...shown,
     now,
@@ -34,13 +34,30 @@ export function summarise(selection: Selection, now: Now) {
     ratings: ratingsIn(checkIns.entries),
     trends: trendsOf(selection.results),
     courses,
-    adherence: adherenceOf(courses.flatMap(({ doses }) => doses)),
+    adherence: adherenceOf(allDoses),
     lowSupplies: lowSupplies(selection, now),
     tried: triedOf(tried, now.day),
     unreadableMonths: [...new Set([...checkIns.unreadable, ...answers.unreadable])]
       .filter((month) => month >= monthOf(days.from) && month <= monthOf(days.to))
       .sort(),
   };
+}
+
+/** Every figure of a summary, for the visit's card and the PDF alike. */
+export function summarise(selection: Selection, now: Now): Summary {
+  const { medications, answers, days } = selection;
+  return buildSummary(selection, dosesIn(medications, answers, days, now), now);
+}
+
+/** `summarise` for a range of any length: it awaits `pause` between batches of days. */
+export async function summariseInBatches(
+  selection: Selection,
+  now: Now,
+  pause: () => Promise<void>,
+): Promise<Summary> {
+  const { medications, answers, days } = selection;
+  const doses = await computeDosesInBatches(medications, answers, days, now, pause);
+  return buildSummary(selection, doses, now);
 }
 
 export const isEmpty = ({

@@ -41,17 +41,36 @@ export const lastDays = (count: number, last: Day): DayRange => ({
   to: last,
 });
 
-/** Asks the calendar once a month, since ten years of days are listed at a time. */
+/** The first day of each month that `range` touches. */
+export function listMonthStarts({ from, to }: DayRange): Day[] {
+  const monthStarts: Day[] = [];
+  const endTime = Date.parse(to);
+  const date = new Date(`${monthOf(from)}-01`);
+  while (date.getTime() <= endTime) {
+    monthStarts.push(date.toISOString().slice(0, 10));
+    date.setUTCMonth(date.getUTCMonth() + 1);
+  }
+  return monthStarts;
+}
+
+function countDaysInMonth(monthStart: Day): number {
+  const date = new Date(monthStart);
+  // Day 0 of the next month is the last day of this one.
+  date.setUTCMonth(date.getUTCMonth() + 1, 0);
+  return date.getUTCDate();
+}
+
+/** Does date arithmetic per month and not per day, because `range` can span decades. */
 export function eachDay(range: DayRange): Day[] {
   const days: Day[] = [];
-  for (let first = `${monthOf(range.from)}-01`; first <= range.to;) {
-    const length = dayjs.utc(first).daysInMonth();
-    for (let date = 1; date <= length; date++) {
-      const day = `${monthOf(first)}-${String(date).padStart(2, '0')}`;
+  for (const monthStart of listMonthStarts(range)) {
+    const month = monthOf(monthStart);
+    const monthLength = countDaysInMonth(monthStart);
+    for (let date = 1; date <= monthLength; date++) {
+      const day = `${month}-${String(date).padStart(2, '0')}`;
       if (day > range.to) return days;
       if (day >= range.from) days.push(day);
     }
-    first = addDays(first, length);
   }
   return days;
 }

@@ -2,7 +2,7 @@ import { adherenceOf } from '@/domain/doses/adherence';
 import type { Dose } from '@/domain/doses/doses';
 import { doseAmountText, doseText, scheduleText } from '@/domain/medications/words';
 import type { Course } from '@/domain/summary/courses';
-import { groupBy } from '@/domain/lists';
+import { findLastIndexSorted, groupBy } from '@/domain/lists';
 import { datedChange, NO_FIGURE } from '@/domain/summary/words';
 import { counted, dotted } from '@/domain/text/words';
 import { type DayRange, daysBetween } from '@/domain/time/days';
@@ -18,7 +18,9 @@ function doseTable(context: Context, { doses, steps, isAsNeeded }: Course) {
   );
   // An extra, as-needed or imported dose belongs to no step, and goes by its own amount.
   function stepOf(dose: Dose) {
-    const version = steps.findLast((step) => step.version.from <= localTime(dose))?.version;
+    const dueTime = localTime(dose);
+    const stepIndex = findLastIndexSorted(steps, (step) => step.version.from <= dueTime);
+    const version = steps[stepIndex]?.version;
     const isOwn = version?.schedule.type === 'fixed' && version.strength === dose.strength;
     return isOwn && !dose.answer?.unscheduled ? version : undefined;
   }

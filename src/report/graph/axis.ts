@@ -6,6 +6,7 @@ import {
   type DayRange,
   daysBetween,
   eachDay,
+  listMonthStarts,
   monthOf,
   weekdayOf,
 } from '@/domain/time/days';
@@ -99,8 +100,8 @@ export function ticksOf({ range, dayWidth }: Axis, formats: Formats, size: numbe
 
   const monthText = (day: Day, step: number) => (step < 12 ? formats.month(day) : day.slice(0, 4));
   const step = MONTH_STEPS.find((each) => fits(30 * each, monthText(range.to, each))) ?? 600;
-  return eachDay(range)
-    .filter((day) => day.endsWith('-01'))
+  return listMonthStarts(range)
+    .filter((day) => day >= range.from)
     .filter((day) => (Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1) % step === 0)
     .map((day) => ({ day, text: monthText(day, step) }));
 }

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { type Diary, DiaryClosedError } from '@/diary/storage/Diary';
 import {
-  historyIn,
+  createHistorySelector,
   type RecordKind,
   type SettingName,
   type Snapshot,
@@ -39,7 +39,7 @@ export function DiaryProvider({ diary, children }: { diary: Diary; children: Rea
 
 export const useDiary = () => useProvided(DiaryContext);
 
-/** `select` must return a part of the snapshot as it is, not something built from it. */
+/** `select` must return a part of the snapshot as it is, or a memoized value. */
 export function useSnapshot<Part>(select: (snapshot: Snapshot) => Part): Part {
   const diary = useDiary();
   return useSyncExternalStore(diary.subscribe, () => select(diary.snapshot));
@@ -62,8 +62,11 @@ export function useHistory<Kind extends EntryKind>(
   { from, to }: DayRange,
 ): History<Entries[Kind]> | undefined {
   const diary = useDiary();
-  const shelf = useSnapshot((snapshot) => snapshot.shelves[kind]);
-  const history = useMemo(() => historyIn<Entries[Kind]>(shelf, { from, to }), [shelf, from, to]);
+  const selectHistory = useMemo(
+    () => createHistorySelector<Entries[Kind]>({ from, to }),
+    [from, to],
+  );
+  const history = useSnapshot((snapshot) => selectHistory(snapshot.shelves[kind]));
   const [failure, setFailure] = useState<{ error: unknown }>();
   const isUnopened = history === undefined;
 

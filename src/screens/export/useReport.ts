@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { Contents } from '@/domain/summary/contents';
 import type { Scope } from '@/domain/summary/scope';
-import { isEmpty } from '@/domain/summary/summary';
+import { isEmpty, summariseInBatches } from '@/domain/summary/summary';
 import type { Now } from '@/domain/time/wallClock';
 import type { Documents, PrintableDocument } from '@/ports/documents';
 import { photoFigure, reportOf } from '@/report/document/report';
@@ -9,7 +9,7 @@ import { loadPainter } from '@/report/graph/painter';
 import { useFormats, usePorts } from '../common/device';
 import { useDiary } from '../common/diary';
 import { useAsync } from '../common/useAsync';
-import { useSummary } from './useSummary';
+import { useSelection } from './useSelection';
 
 /** A phone holds the whole document in memory, several times over, while it prints. */
 const MOST_PHOTOS = 30;
@@ -36,14 +36,15 @@ export function useReport(scope: Scope, contents: Contents, now: Now): Report | 
   const diary = useDiary();
   const ports = usePorts();
   const formats = useFormats();
-  const summary = useSummary(scope, contents, now);
+  const selection = useSelection(scope, contents, now);
   const withPhotos = contents.photos;
 
   return useAsync(
     useCallback(
-      async (signal) => {
+      async (pause) => {
         const [paint, documents] = await Promise.all([loadPainter(), ports.documents()]);
-        if (!summary) return undefined;
+        if (!selection) return undefined;
+        const summary = await summariseInBatches(selection, now, pause);
         const linked = diary.snapshot.records.medications.flatMap((each) => each.prescriptionIds);
         const scans = withPhotos
           ? (await diary.history('prescriptions', summary.range)).entries.filter(({ id }) =>
@@ -53,10 +54,6 @@ export function useReport(scope: Scope, contents: Contents, now: Now): Report | 
         if (scans.length > MOST_PHOTOS) return TOO_MANY_PHOTOS;
         if (isEmpty(summary) && scans.length === 0) return NOTHING;
 
-        const pause = async () => {
-          await ports.yieldToScreen();
-          if (signal.aborted) throw new Error('The preview is no longer wanted');
-        };
         const photos = [];
         for (const prescription of scans) {
           photos.push(
@@ -67,7 +64,7 @@ export function useReport(scope: Scope, contents: Contents, now: Now): Report | 
         await pause();
         return { document: await reportOf(summary, photos, formats, paint, pause), documents };
       },
-      [summary, withPhotos, diary, ports, formats],
+      [selection, now, withPhotos, diary, ports, formats],
     ),
   );
 }

@@ -23,12 +23,17 @@ const PLOT_HEIGHT = 280;
 /** Larger text would leave no room for the days. The reading under the graph grows without limit. */
 const LARGEST_SCALE = 1.3;
 
-export function GraphCard({ timeline }: { timeline: Timeline | undefined }) {
+interface Props {
+  timeline: Timeline | undefined;
+  isLoadingDoses: boolean;
+}
+
+export function GraphCard({ timeline, isLoadingDoses }: Props) {
   const paint = useAsync(loadPainter);
   return (
     <Card>
       {timeline && paint ? (
-        <Drawn timeline={timeline} paint={paint} />
+        <Drawn timeline={timeline} isLoadingDoses={isLoadingDoses} paint={paint} />
       ) : (
         <View style={{ minHeight: PLOT_HEIGHT }}>
           <Loading />
@@ -38,7 +43,11 @@ export function GraphCard({ timeline }: { timeline: Timeline | undefined }) {
   );
 }
 
-function Drawn({ timeline, paint }: { timeline: Timeline; paint: Painter }) {
+function Drawn({
+  timeline,
+  isLoadingDoses,
+  paint,
+}: Props & { timeline: Timeline; paint: Painter }) {
   const formats = useFormats();
   const { colors } = useTheme();
   const window = useWindowDimensions();
@@ -77,6 +86,7 @@ function Drawn({ timeline, paint }: { timeline: Timeline; paint: Painter }) {
         onChoose={setChosenDay}
         onStep={step}
       />
+      {isLoadingDoses && <Loading label="Adding medications" />}
       {timeline.rows.length > 0 && !hasRows && (
         <Text variant="caption" tone="muted">
           No sleep or ratings in these days. Add them under More in a check-in.

@@ -32,7 +32,7 @@ export function MoodScreen() {
   const [span, setSpan] = useState<Span>(30);
   const [withRatings, setWithRatings] = useState(false);
   const hasCheckIns = useSnapshot(({ shelves }) => shelves.checkIns.size > 0);
-  const timeline = useTimeline(span, useDeferredValue(withRatings));
+  const { timeline, isLoadingDoses } = useTimeline(span, useDeferredValue(withRatings));
   const entries = timeline?.checkIns.entries;
   const newestFirst = useMemo(() => entries?.toReversed() ?? [], [entries]);
   const checkIn = () => navigation.navigate('CheckIn');
@@ -50,7 +50,7 @@ export function MoodScreen() {
       />
       <RangeSelector initialSpan={span} onChange={setSpan} />
       {hasCheckIns ? (
-        <GraphCard timeline={timeline} />
+        <GraphCard timeline={timeline} isLoadingDoses={isLoadingDoses} />
       ) : (
         <Card>
           <EmptyState icon={ChartLine} title="Check in for a few days to see your graph.">

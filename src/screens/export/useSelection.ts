@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import type { Contents } from '@/domain/summary/contents';
 import type { Scope } from '@/domain/summary/scope';
-import { rangesToRead, select } from '@/domain/summary/selection';
-import { summarise, type Summary } from '@/domain/summary/summary';
+import { rangesToRead, select, type Selection } from '@/domain/summary/selection';
 import type { Now } from '@/domain/time/wallClock';
 import { useHistory, useRecords } from '../common/diary';
 
 /** Undefined while older months are being opened. */
-export function useSummary(scope: Scope, contents: Contents, now: Now): Summary | undefined {
+export function useSelection(scope: Scope, contents: Contents, now: Now): Selection | undefined {
   const medications = useRecords('medications');
   const visits = useRecords('visits');
   const questions = useRecords('questions');
@@ -19,6 +18,6 @@ export function useSummary(scope: Scope, contents: Contents, now: Now): Summary 
   return useMemo(() => {
     if (!checkIns || !answers || !questionnaires) return undefined;
     const sources = { medications, visits, questions, checkIns, answers, questionnaires };
-    return summarise(select(sources, scope, contents, now), now);
+    return select(sources, scope, contents, now);
   }, [medications, visits, questions, checkIns, answers, questionnaires, scope, contents, now]);
 }
