@@ -1,14 +1,13 @@
 // The only module that touches echarts. It is large, so reach it through `import()` alone.
 // The package's index files would bring in every kind of chart, since Metro drops no unused code.
-import 'echarts/lib/chart/custom';
 import 'echarts/lib/chart/line';
 import 'echarts/lib/component/gridSimple';
 import { init, setPlatformAPI, use as install } from 'echarts/core';
 import { SVGRenderer } from 'echarts/renderers';
 import { textWidth } from '../textSize';
 import type { Graph } from './layout';
-import type { Mark } from './marks';
 import { SCORES } from './plot';
+import { serializeMark } from './serializeMark';
 
 install(SVGRenderer);
 // Text is placed by its anchor, so an estimate will do where a canvas would have to load the font.
@@ -17,28 +16,6 @@ setPlatformAPI({ measureText: (text) => ({ width: textWidth(text, 11) }) });
 /** A day this wide has room for its score inside its dot. */
 const NUMBERED_DOT_WIDTH = 12;
 const DOT_WIDTH = 5;
-
-function toElement(mark: Mark, { look }: Graph) {
-  if ('path' in mark) {
-    return { type: 'path', shape: { pathData: mark.path }, style: { fill: 'none', ...mark.paint } };
-  }
-  const { text, x, y, lettering } = mark;
-  const regular = look.medium === 'screen' ? 500 : 400;
-  return {
-    type: 'text',
-    x,
-    y,
-    style: {
-      text,
-      fill: lettering.fill,
-      align: lettering.align ?? 'left',
-      verticalAlign: 'middle',
-      fontFamily: look.fontFamily,
-      fontSize: lettering.size,
-      fontWeight: lettering.bold ? 600 : regular,
-    },
-  };
-}
 
 function moodLine({ points, look, axis }: Graph) {
   const { colors, medium, fontFamily } = look;
@@ -77,30 +54,26 @@ function moodLine({ points, look, axis }: Graph) {
   };
 }
 
-export function toSvg(graph: Graph): string {
+function renderMoodChart(graph: Graph): string {
   const { width, height, axis, plot } = graph;
   const chart = init(null, null, { renderer: 'svg', ssr: true, width, height });
   try {
-    const surroundings = {
-      type: 'custom',
-      coordinateSystem: 'none',
-      silent: true,
-      data: [0],
-      renderItem: () => ({
-        type: 'group',
-        children: graph.marks.map((mark) => toElement(mark, graph)),
-      }),
-    };
     chart.setOption({
       animation: false,
       grid: { left: axis.left, width: axis.right - axis.left, ...plot, outerBoundsMode: 'none' },
       xAxis: { type: 'value', min: axis.left, max: axis.right, show: false },
       yAxis: { type: 'value', min: 0.5, max: SCORES.length + 0.5, show: false },
-      series: [surroundings, moodLine(graph)],
+      series: [moodLine(graph)],
     });
     // The style sheet holds only hover effects, which neither paper nor a phone has.
     return chart.renderToSVGString().replace(/<style[^]*<\/style>/, '');
   } finally {
     chart.dispose();
   }
+}
+
+/** Inserts the marks behind the mood line. They bypass echarts, which would parse every path. */
+export function toSvg(graph: Graph): string {
+  const marks = graph.marks.map((mark) => serializeMark(mark, graph.look)).join('');
+  return renderMoodChart(graph).replace(/<svg[^>]*>/, (openingTag) => openingTag + marks);
 }

@@ -1,3 +1,7 @@
+// Metro defers a named import until its first use. These two run when this screen is preloaded,
+// which moves the initialization of zod and react-hook-form from the tap to idle time.
+import '@/domain/checkIns/form';
+import 'react-hook-form';
 import { useState } from 'react';
 import { oneDay } from '@/domain/time/days';
 import { Loading } from '@/ui/Loading';

@@ -43,7 +43,8 @@ export function useCheckInForm({ day, score, stored, draftId }: CheckInFormOptio
 
   // A score picked on Today wins over the draft when a lock reopens the form, so it has to keep up.
   useEffect(() => {
-    if (score !== undefined) navigation.setParams({ score: values.score ?? score });
+    if (score === undefined || values.score === null || values.score === score) return;
+    navigation.setParams({ score: values.score });
   }, [navigation, score, values.score]);
 
   async function mayTake(chosenDay: Day) {
