@@ -32,9 +32,25 @@
       #root {
         display: flex;
       }
+      /* Visible only on a slow load. Its layout also decodes the font before the bundle runs. */
+      #root:empty::before {
+        content: 'Opening Diary…';
+        margin: auto;
+        color: #536164;
+        font-weight: 600;
+        animation: reveal 0s 0.5s backwards;
+      }
+      @keyframes reveal {
+        from {
+          opacity: 0;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #131a1c;
+        }
+        #root:empty::before {
+          color: #a6b4b4;
         }
       }
     </style>
@@ -42,5 +58,6 @@
   <body>
     <noscript>The diary needs JavaScript. Turn it on for this address, then reload.</noscript>
     <div id="root"></div>
+    <script src="./initialize-intl.js" defer></script>
   </body>
 </html>
