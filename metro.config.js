@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -14,9 +16,14 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
-// A module runs when it is first used, not at start-up.
+// Inline requires defer a module until its first use, at the cost of a lookup on every access.
+// That cost is too high in the per-pixel loops, so their modules are excluded.
+const imageDirectory = path.join(__dirname, 'src/domain/prescriptions/image');
+const blockList = Object.fromEntries(
+  readdirSync(imageDirectory).map((fileName) => [path.join(imageDirectory, fileName), true]),
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 module.exports = config;

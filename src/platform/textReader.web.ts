@@ -4,6 +4,7 @@ import type { TextReader } from '@/ports/textReader';
 import { cancellable } from './cancellable';
 import { whiteCanvas } from './canvas.web';
 import { startTesseract } from './tesseract';
+import { yieldToScreen } from './yieldToScreen';
 
 /** Left to itself, Tesseract fetches these from a public server. */
 const served = (path: string) => new URL(path, document.baseURI).href;
@@ -33,7 +34,7 @@ export const textReader: TextReader = {
       recognisePhoto(pixels, engine, async (done) => {
         signal?.throwIfAborted();
         onProgress?.(done);
-        await new Promise((resume) => setTimeout(resume));
+        await yieldToScreen();
       }),
     );
     try {

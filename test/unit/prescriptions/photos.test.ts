@@ -1,5 +1,5 @@
 import type { SeenWord } from '@/domain/prescriptions/image/engine';
-import { paint, pixel } from '@/domain/prescriptions/image/grey';
+import { paint, paintInBatches, pixel } from '@/domain/prescriptions/image/grey';
 import { measurePrint } from '@/domain/prescriptions/image/levelling';
 import { evenLighting } from '@/domain/prescriptions/image/lighting';
 import { proofreader } from '@/domain/prescriptions/image/proofreading';
@@ -7,11 +7,22 @@ import { proofreader } from '@/domain/prescriptions/image/proofreading';
 /** Rows of letter-sized blocks, dropping by `slope`. */
 const isPrint = (x: number, y: number, slope = 0) => x % 14 < 6 && (y - x * slope + 400) % 40 < 12;
 
-it('lifts a shadow off the paper and keeps the print under it', () => {
-  const even = evenLighting(
+it('lifts a shadow off the paper and keeps the print under it', async () => {
+  const even = await evenLighting(
     paint(400, 200, (x, y) => (isPrint(x, y) ? 30 : 240) * (x > 200 ? 0.45 : 1)),
+    () => {},
   );
   expect([pixel(even, 310, 25), pixel(even, 310, 45)]).toEqual([255, 0]);
+});
+
+it('stops painting partway through an image when the pause throws', async () => {
+  const getPixel = jest.fn(() => 0);
+  function cancelOnceStarted() {
+    if (getPixel.mock.calls.length > 0) throw new Error('Cancelled');
+  }
+
+  await expect(paintInBatches(1, 1000, cancelOnceStarted, getPixel)).rejects.toThrow('Cancelled');
+  expect(getPixel.mock.calls.length).toBeLessThan(100);
 });
 
 it('measures the tilt and size of print, and finds none on a blank page', () => {

@@ -14,10 +14,42 @@ export interface Rgba {
 
 export const WHITE = 255;
 
-export function paint(width: number, height: number, at: (x: number, y: number) => number): Grey {
-  const data = new Uint8ClampedArray(width * height);
-  for (let y = 0; y < height; y++) for (let x = 0; x < width; x++) data[y * width + x] = at(x, y);
-  return { width, height, data };
+type PixelSource = (x: number, y: number) => number;
+
+/** Awaited between batches of work. It can yield to the UI thread, or throw to cancel. */
+export type Pause = () => Promise<void> | void;
+
+const ROWS_PER_BATCH = 16;
+
+const createImage = (width: number, height: number): Grey => ({
+  width,
+  height,
+  data: new Uint8ClampedArray(width * height),
+});
+
+function fillRow({ width, data }: Grey, y: number, getPixel: PixelSource) {
+  for (let x = 0; x < width; x++) data[y * width + x] = getPixel(x, y);
+}
+
+export function paint(width: number, height: number, getPixel: PixelSource): Grey {
+  const image = createImage(width, height);
+  for (let y = 0; y < height; y++) fillRow(image, y, getPixel);
+  return image;
+}
+
+/** `paint` for a full-size photo, which has millions of pixels. */
+export async function paintInBatches(
+  width: number,
+  height: number,
+  pause: Pause,
+  getPixel: PixelSource,
+): Promise<Grey> {
+  const image = createImage(width, height);
+  for (let y = 0; y < height; y++) {
+    if (y % ROWS_PER_BATCH === 0) await pause();
+    fillRow(image, y, getPixel);
+  }
+  return image;
 }
 
 /** Past an edge, the edge repeats. */
@@ -37,8 +69,8 @@ export function sample(image: Grey, x: number, y: number): number {
   return upper + (lower - upper) * (y - top);
 }
 
-export function toGrey({ width, height, data }: Rgba): Grey {
-  return paint(width, height, (x, y) => {
+export function toGrey({ width, height, data }: Rgba, pause: Pause): Promise<Grey> {
+  return paintInBatches(width, height, pause, (x, y) => {
     const at = (y * width + x) * 4;
     return 0.3 * (data[at] ?? 0) + 0.59 * (data[at + 1] ?? 0) + 0.11 * (data[at + 2] ?? 0);
   });

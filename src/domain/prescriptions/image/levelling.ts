@@ -1,7 +1,7 @@
 import { frameAround, type Frame } from '../recognised';
 import { median } from '../rows';
 import { findBlots } from './blots';
-import { paint, sample, WHITE, type Grey } from './grey';
+import { paintInBatches, sample, WHITE, type Grey, type Pause } from './grey';
 
 const SMALLEST_LETTER = 6;
 const FEWEST_LETTERS = 5;
@@ -44,11 +44,16 @@ export function measurePrint(image: Grey): Print | null {
 }
 
 /** Turns the print level and brings its letters to a height. `toPhoto` leads a box back again. */
-export function level(image: Grey, { angle, letterHeight }: Print, wantedHeight: number) {
+export async function level(
+  image: Grey,
+  { angle, letterHeight }: Print,
+  targetHeight: number,
+  pause: Pause,
+) {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const across = image.width * cos + image.height * Math.abs(sin);
   const down = image.height * cos + image.width * Math.abs(sin);
-  const scale = Math.min(wantedHeight / letterHeight, Math.sqrt(LARGEST_PAGE / (across * down)));
+  const scale = Math.min(targetHeight / letterHeight, Math.sqrt(LARGEST_PAGE / (across * down)));
   const [width, height] = [Math.ceil(across * scale), Math.ceil(down * scale)];
 
   const photoX = (x: number, y: number) =>
@@ -56,7 +61,7 @@ export function level(image: Grey, { angle, letterHeight }: Print, wantedHeight:
   const photoY = (x: number, y: number) =>
     ((x - width / 2) * sin + (y - height / 2) * cos) / scale + image.height / 2;
 
-  const page = paint(width, height, (x, y) => {
+  const page = await paintInBatches(width, height, pause, (x, y) => {
     const fromX = photoX(x, y);
     const fromY = photoY(x, y);
     const inside = fromX >= 0 && fromY >= 0 && fromX < image.width && fromY < image.height;

@@ -41,12 +41,11 @@ async function findCells(page: Grey, engine: Engine) {
 type Checkpoint = (done: number) => Promise<void> | void;
 
 async function readDarkPrint(photo: Grey, engine: Engine, checkpoint: Checkpoint) {
-  await checkpoint(0.05);
-  const even = evenLighting(photo);
+  const even = await evenLighting(photo, () => checkpoint(0.05));
   await checkpoint(0.15);
   const print = measurePrint(even);
   if (!print) return [];
-  const { page, toPhoto } = level(even, print, LETTER_HEIGHT);
+  const { page, toPhoto } = await level(even, print, LETTER_HEIGHT, () => checkpoint(0.2));
   await checkpoint(0.3);
   const cells = await findCells(withoutRules(page, LETTER_HEIGHT), engine);
 
@@ -81,7 +80,7 @@ export async function recognisePhoto(
   engine: Engine,
   checkpoint: Checkpoint = () => undefined,
 ): Promise<RecognisedText> {
-  const grey = toGrey(photo);
+  const grey = await toGrey(photo, () => checkpoint(0));
   let lines = await readDarkPrint(grey, engine, (done) => checkpoint(done * 0.8));
 
   // Cartons often print the strength in white on a colour.
