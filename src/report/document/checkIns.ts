@@ -4,7 +4,7 @@ import { hoursText, symptomWords } from '@/domain/summary/words';
 import { dotted } from '@/domain/text/words';
 import { monthOf } from '@/domain/time/days';
 import { html, paragraphs } from '../html';
-import { type Context, table } from './context';
+import { type Context, renderEach, table } from './context';
 
 function notesCell(checkIn: CheckIn) {
   const details = dotted(checkIn.raise && 'Marked to raise', ...symptomWords(checkIn));
@@ -14,7 +14,9 @@ function notesCell(checkIn: CheckIn) {
   ];
 }
 
-export function checkInsSection({ summary: { checkIns, figures }, formats }: Context) {
+export async function checkInsSection(context: Context) {
+  const { formats } = context;
+  const { checkIns, figures } = context.summary;
   const hasSleep = figures.sleep !== null;
   const row = (checkIn: CheckIn) => {
     const { day, score, sleepHours } = checkIn;
@@ -26,7 +28,8 @@ export function checkInsSection({ summary: { checkIns, figures }, formats }: Con
       notesCell(checkIn),
     ];
   };
-  const months = [...groupBy(checkIns.entries, ({ day }) => monthOf(day)).values()].map((entries) =>
+  const entriesByMonth = groupBy(checkIns.entries, ({ day }) => monthOf(day));
+  const months = await renderEach(context, entriesByMonth.values(), (entries) =>
     table(
       [
         [formats.month(entries[0].day), 100],

@@ -56,6 +56,20 @@ export const titleLine = (title: string, note?: Content) =>
     <p class="note">${note}</p>
   </div>`;
 
+/** Like `items.map`, with a `pause` before each item, for lists that grow with the diary. */
+export async function renderEach<Item>(
+  { pause }: Context,
+  items: Iterable<Item>,
+  renderItem: (item: Item) => Content,
+): Promise<Content[]> {
+  const rendered: Content[] = [];
+  for (const item of items) {
+    await pause();
+    rendered.push(renderItem(item));
+  }
+  return rendered;
+}
+
 type Column = readonly [name: string, width?: number, kind?: 'count'];
 
 /** Its heading repeats on each page that it runs over. A column with no width takes the rest. */

@@ -125,7 +125,9 @@ export async function firstPage(context: Context, paint: Painter) {
   const { density, above, below, spare } = await bestPlan(context);
   await context.pause();
   const scoreHeight = Math.min(TALLEST_SCORE, density.leastScoreHeight + Math.max(0, spare) / 10);
-  const graph = printedGraph(context, density, scoreHeight)?.draw(paint);
+  const graphLayout = printedGraph(context, density, scoreHeight);
+  await context.pause();
+  const graph = graphLayout?.draw(paint);
   const contents = (blocks: typeof above) => blocks.map(({ content }) => content);
   return {
     density,

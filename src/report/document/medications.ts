@@ -8,7 +8,7 @@ import { counted, dotted } from '@/domain/text/words';
 import { type DayRange, daysBetween } from '@/domain/time/days';
 import { localTime } from '@/domain/time/wallClock';
 import { type Content, html, typed } from '../html';
-import { type Context, dateText, rangeText, table } from './context';
+import { type Context, dateText, rangeText, renderEach, table } from './context';
 import { ADHERENCE_NOTE, COUNT_COLUMNS, countCells, takenOnlyCells } from './medicationTable';
 
 /** A row for each dose step. */
@@ -99,13 +99,13 @@ function courseEntry(context: Context, course: Course) {
   </article>`;
 }
 
-export function medicationsSection(context: Context) {
+export async function medicationsSection(context: Context) {
   const { courses } = context.summary;
   return (
     courses.length > 0 &&
     html`<h2>Medications and adherence</h2>
       <p class="note">${ADHERENCE_NOTE}</p>
-      ${courses.map((course) => courseEntry(context, course))}`
+      ${await renderEach(context, courses, (course) => courseEntry(context, course))}`
   );
 }
 

@@ -66,7 +66,7 @@ export async function reportOf(
   const sections: Content[] = [];
   for (const section of SECTIONS) {
     await pause();
-    sections.push(section(context));
+    sections.push(await section(context));
   }
   const details = html`${[
     first.overflow,

@@ -54,6 +54,6 @@ h2 + p, h3 + .quiet { break-after: avoid; }
 table + .note { margin-top: 5px; }
 img { display: block; max-width: 100%; max-height: 820px; margin-top: 4px; }
 figure { margin-top: 14px; }
-/* Years of check-ins are laid out only as the preview reaches them. */
-@media screen { .month + .month + .month + .month { content-visibility: auto; contain-intrinsic-size: auto 800px; } }
+/* Years of entries are laid out only as the preview reaches them. */
+@media screen { article + article + article ~ article { content-visibility: auto; contain-intrinsic-size: auto 500px; } }
 `;
