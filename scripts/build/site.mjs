@@ -3,6 +3,7 @@ import { cpSync, existsSync, readFileSync, renameSync, rmSync, writeFileSync } f
 import { filesUnder } from '../lib/files.mjs';
 import { ensurePackages } from '../lib/packages.mjs';
 import { inRoot, progress, runExpo } from '../lib/run.mjs';
+import { addCompileHints } from './compileHints.mjs';
 import { flatten } from './flatten.mjs';
 import { addFont, addTextRecognition } from './packageFiles.mjs';
 import { finishPage } from './page.mjs';
@@ -45,6 +46,7 @@ export async function buildSite() {
   rmSync(site, { recursive: true, force: true });
   cpSync(inRoot('public'), site, { recursive: true });
   flatten(exported, site);
+  addCompileHints(site);
   addTextRecognition(site);
   finishPage(site, addFont(site));
   // Its packages may have been installed only a moment ago.
