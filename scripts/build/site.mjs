@@ -7,6 +7,7 @@ import { addCompileHints } from './compileHints.mjs';
 import { flatten } from './flatten.mjs';
 import { addFont, addTextRecognition } from './packageFiles.mjs';
 import { finishPage } from './page.mjs';
+import { splitEntryBundle } from './splitBundle.mjs';
 
 const SOURCE_FOLDERS = ['src', 'public', 'web', 'scripts/build'];
 const SOURCE_FILES = [
@@ -46,6 +47,7 @@ export async function buildSite() {
   rmSync(site, { recursive: true, force: true });
   cpSync(inRoot('public'), site, { recursive: true });
   flatten(exported, site);
+  splitEntryBundle(site);
   addCompileHints(site);
   addTextRecognition(site);
   finishPage(site, addFont(site));
