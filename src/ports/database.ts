@@ -1,6 +1,12 @@
 export type SqlValue = string | Uint8Array;
 
+export interface PreparedStatement {
+  executeAsync(values: SqlValue[]): Promise<unknown>;
+  finalizeAsync(): Promise<void>;
+}
+
 export interface Connection {
+  prepareAsync(sql: string): Promise<PreparedStatement>;
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, values: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, values: SqlValue[]): Promise<Row[]>;

@@ -40,14 +40,28 @@ export function sqliteConnection(path: string, disk: FakeDisk): Connection {
     }
   }
 
+  const runAsync = async (sql: string, values: SqlValue[]) =>
+    disk.write(() => withFile((sqlite) => sqlite.run(sql, values)));
+
   return {
+    async prepareAsync(sql) {
+      let isFinalized = false;
+      return {
+        async executeAsync(values) {
+          if (isFinalized) throw new Error(`The statement is finalized: ${sql}`);
+          return runAsync(sql, values);
+        },
+        async finalizeAsync() {
+          isFinalized = true;
+        },
+      };
+    },
     async execAsync(sql) {
       const setsPragmas = /^\s*PRAGMA/.test(sql);
       disk[setsPragmas ? 'read' : 'write'](() => withFile((sqlite) => sqlite.exec(sql)));
       if (setsPragmas) pragmas += sql;
     },
-    runAsync: async (sql, values) =>
-      disk.write(() => withFile((sqlite) => sqlite.run(sql, values))),
+    runAsync,
     getAllAsync: async <Row>(sql: string, values: SqlValue[]) =>
       disk.read(() => withFile((sqlite) => sqlite.all(sql, values) as Row[])),
     closeAsync: async () => close(),

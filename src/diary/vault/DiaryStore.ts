@@ -45,7 +45,10 @@ export class DiaryStore {
   async open(keyring: Keyring): Promise<OpenDiary> {
     const rows = await this.rowsOf(keyring);
     await migrate(rows, await this.settle(keyring.diary), this.migrations);
-    return { rows, diary: await this.diaryOn(rows) };
+    const diary = await this.diaryOn(rows);
+    // Not awaited: a commit also works without the prepared statement.
+    this.table.prepareSingleUpsert().catch(() => undefined);
+    return { rows, diary };
   }
 
   /** Builds a diary beside any other. It counts for nothing until its keyring is saved. */

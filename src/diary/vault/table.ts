@@ -1,6 +1,6 @@
 import { hex } from '@scure/base';
 import { inBatches } from '@/domain/lists';
-import type { Connection, Database, SqlValue } from '@/ports/database';
+import type { Connection, Database, PreparedStatement, SqlValue } from '@/ports/database';
 import { createQueue } from '../queue';
 
 const SET_UP = `
@@ -24,7 +24,12 @@ export interface Change {
   format?: number;
 }
 
-const marks = (items: readonly unknown[], mark = '?') => items.map(() => mark).join();
+const marks = (items: readonly unknown[]) => items.map(() => '?').join();
+
+const buildUpsertSql = (rowCount: number) =>
+  `INSERT OR REPLACE INTO sealed_rows VALUES ${Array(rowCount).fill('(?,?,?)').join()}`;
+
+const SINGLE_UPSERT_SQL = buildUpsertSql(1);
 
 function statementsFor({ area, put, remove = [], drop = [], format }: Change) {
   const statements: [sql: string, values: SqlValue[]][] = [];
@@ -38,10 +43,7 @@ function statementsFor({ area, put, remove = [], drop = [], format }: Change) {
     ]);
   }
   for (const rows of inBatches([...(put ?? [])], ROWS_PER_STATEMENT)) {
-    statements.push([
-      `INSERT OR REPLACE INTO sealed_rows VALUES ${marks(rows, '(?,?,?)')}`,
-      rows.flatMap(([id, body]) => [area, id, body]),
-    ]);
+    statements.push([buildUpsertSql(rows.length), rows.flatMap(([id, body]) => [area, id, body])]);
   }
   if (format !== undefined) statements.push([`PRAGMA user_version = ${format}`, []]);
   return statements;
@@ -56,6 +58,7 @@ async function formatOf(connection: Connection) {
 export class Table {
   private readonly inTurn = createQueue();
   private connection: Connection | undefined;
+  private singleUpsert: PreparedStatement | undefined;
   /** As read on connecting, or written since. */
   private knownFormat = 0;
 
@@ -91,6 +94,13 @@ export class Table {
     return found;
   }
 
+  /** Most commits write one row. Preparing that statement in advance saves each a round trip. */
+  prepareSingleUpsert(): Promise<void> {
+    return this.use(async (connection) => {
+      this.singleUpsert ??= await connection.prepareAsync(SINGLE_UPSERT_SQL);
+    });
+  }
+
   /** All of it or none. */
   commit(change: Change): Promise<void> {
     const statements = statementsFor(change);
@@ -98,7 +108,11 @@ export class Table {
     const several = statements.length > 1;
     return this.use(async (connection) => {
       if (several) await connection.execAsync('BEGIN IMMEDIATE');
-      for (const [sql, values] of statements) await connection.runAsync(sql, values);
+      for (const [sql, values] of statements) {
+        if (sql === SINGLE_UPSERT_SQL && this.singleUpsert)
+          await this.singleUpsert.executeAsync(values);
+        else await connection.runAsync(sql, values);
+      }
       if (several) await connection.execAsync('COMMIT');
       this.knownFormat = change.format ?? this.knownFormat;
     });
@@ -136,8 +150,10 @@ export class Table {
   }
 
   private async disconnect() {
-    const { connection } = this;
+    const { connection, singleUpsert } = this;
     this.connection = undefined;
+    this.singleUpsert = undefined;
+    await singleUpsert?.finalizeAsync().catch(() => undefined);
     await connection?.closeAsync().catch(() => undefined);
   }
 }
