@@ -75,6 +75,10 @@ export function changesOf(
     .filter(({ day }) => inRange(day, range));
 }
 
+/** A step that falls inside a pause changes nothing that is taken. The resume states its dose. */
+export const isStepDuringPause = ({ kind, version }: Change) =>
+  version.state === 'paused' && kind !== 'paused';
+
 export function plannedChanges(medication: Pick<Medication, 'versions'>, now: Now): Change[] {
   const { from } = currentVersion(medication, now);
   return changesOf(medication).filter(({ version }) => version.from > from);

@@ -1,5 +1,5 @@
 import type { CheckIn } from '../checkIns/schema';
-import { type Change, changesOf } from '../medications/changes';
+import { type Change, changesOf, isStepDuringPause } from '../medications/changes';
 import type { Medication } from '../medications/schema';
 import { addDays, ALL_DAYS, type Day, type DayRange } from '../time/days';
 import { moodOf, sleepOf, type Spread, within } from './mood';
@@ -20,7 +20,7 @@ const firstDayAfter = ({ kind, day }: Change) => (kind === 'stopped' ? addDays(d
 /** The weeks on each side of each change, oldest first. They end at the neighbouring change. */
 export function changeWindows(medication: Medication, today: Day): ChangeWindow[] {
   const changes = changesOf(medication, { ...ALL_DAYS, to: today }).filter(
-    ({ kind }) => kind !== 'schedule',
+    (change) => change.kind !== 'schedule' && !isStepDuringPause(change),
   );
   const days = changes.map(firstDayAfter);
   return changes.map((change, index) => {

@@ -1,6 +1,6 @@
 import { type Adherence, adherenceOf } from '../doses/adherence';
 import type { Dose } from '../doses/doses';
-import { type Change, changesOf, doseSteps } from '../medications/changes';
+import { type Change, changesOf, doseSteps, isStepDuringPause } from '../medications/changes';
 import type { Medication, Version } from '../medications/schema';
 import { medicationName, versionAt } from '../medications/versions';
 import { ascending } from '../order';
@@ -36,7 +36,7 @@ function courseOf(medication: Medication, doses: Dose[], range: DayRange): Cours
     medication,
     name: medicationName(medication),
     steps,
-    changes: changesOf(medication, range),
+    changes: changesOf(medication, range).filter((change) => !isStepDuringPause(change)),
     latest,
     doses,
     adherence: adherenceOf(doses),

@@ -71,3 +71,24 @@ describe('around a dose change', () => {
     expect(mood !== null).toBe(isShown);
   });
 });
+
+describe('a dose step that falls inside a pause', () => {
+  const medication = medicationOf(
+    'Sertraline',
+    versionFrom('2027-03-20', '50 mg'),
+    { ...versionFrom('2027-04-01', '50 mg'), state: 'paused' },
+    { ...versionFrom('2027-04-05', '100 mg'), state: 'paused' },
+    versionFrom('2027-04-10', '100 mg'),
+  );
+  const expectedKinds = ['started', 'paused', 'resumed'];
+
+  it('is not listed as a change in the summary', () => {
+    const [course] = summaryOf(diaryOf({ medications: [medication] })).courses;
+    expect(course.changes.map(({ kind }) => kind)).toEqual(expectedKinds);
+  });
+
+  it('gets no before-and-after mood comparison', () => {
+    const windows = changeWindows(medication, TODAY);
+    expect(windows.map(({ change }) => change.kind)).toEqual(expectedKinds);
+  });
+});
