@@ -1,12 +1,14 @@
 import { doseSize } from '@/domain/medications/changes';
 import { textWidth } from '../textSize';
 import type { Frame, Timeline } from './frame';
-import { diamond, label, type Lettering, line, type Mark, painted } from './marks';
+import { box, diamond, label, type Lettering, line, type Mark, painted } from './marks';
 
 export const EVENTS_HEIGHT = 18;
 const Y = 8;
 /** With less room than this for each, lines through the graph would hide the mood. */
 const ROOM_FOR_A_LINE = 36;
+/** Below this spacing in pixels, diamonds would overlap, so visits are drawn as ticks. */
+const MIN_DIAMOND_SPACING = 5;
 
 /** Labels along one line. Each goes right of its point, or left, or is left out. */
 function labelLine(width: number, reserved: [left: number, right: number][]) {
@@ -51,6 +53,9 @@ export function events(frame: Frame, timeline: Timeline, ends: { plot: number; r
   const visits = timeline.visits.map((visit) => ({ ...visit, x: axis.middleOf(visit.day) }));
   const room = (axis.right - axis.left) / visits.length;
   const radius = Math.max(2, Math.min(6, room / 2.5));
+  const usesTicks = room < MIN_DIAMOND_SPACING;
+  const drawMarker = (x: number) =>
+    usesTicks ? box(x - room / 8, Y - 3, room / 4, 6) : diamond(x, Y, radius - 0.5);
   const changes = doseEvents(frame, timeline);
 
   const place = labelLine(width, [
@@ -73,7 +78,7 @@ export function events(frame: Frame, timeline: Timeline, ends: { plot: number; r
         { stroke, lineWidth: 1, lineDash: ahead ? [3, 3] : undefined },
       ),
       ...painted(
-        heads.map(({ x }) => diamond(x, Y, radius - 0.5)),
+        heads.map(({ x }) => drawMarker(x)),
         { fill, stroke, lineWidth: radius / 5 },
       ),
     ];
@@ -90,6 +95,7 @@ export function events(frame: Frame, timeline: Timeline, ends: { plot: number; r
       ...names,
       ...changes.flatMap(({ x, text }) => place(text, x, 5, { fill: colors.text, size })),
     ],
-    key: names.length < visits.length ? ['◆ visit'] : [],
+    key:
+      names.length < visits.length ? [usesTicks ? 'Ticks along the top: visits' : '◆ visit'] : [],
   };
 }
