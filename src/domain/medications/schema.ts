@@ -1,5 +1,6 @@
 import { z } from '../zod';
 import { day, epochMs, id, localTime, timeOfDay } from '../fields';
+import { ascending } from '../order';
 import { MEDICATION_LIMITS, UNITS } from './terms';
 
 const amount = z.number().positive();
@@ -57,7 +58,9 @@ export const medicationSchema = z.object({
   notes: z.string(),
   remindersOn: z.boolean(),
   /** Oldest first. The first begins on the start date; those still ahead are planned steps. */
-  versions: z.tuple([versionSchema], versionSchema),
+  versions: z
+    .tuple([versionSchema], versionSchema)
+    .overwrite((versions) => versions.sort(ascending(({ from }) => from))),
   /** When it was entered. Doses due before then are not offered, missed or counted. */
   trackedFrom: localTime,
   /** What is left is worked out from the last count, later refills and taken doses. */
