@@ -40,6 +40,11 @@
         font-weight: 600;
         animation: reveal 0s 0.5s backwards;
       }
+      @media (scripting: none) {
+        #root:empty::before {
+          content: none;
+        }
+      }
       @keyframes reveal {
         from {
           opacity: 0;

@@ -55,18 +55,26 @@ it('updates the All graph after midnight', async () => {
   expect(await findGraph(/to 20 Jul 2027.* 1 taken, 0 skipped, 199 missed/)).toBeOnTheScreen();
 });
 
-it('shows progress and no partial dose counts while older doses are computed', async () => {
-  const device = await createDiaryOf200Days();
-  let resume = () => {};
-  const paused = new Promise<void>((resolve) => (resume = resolve));
-  device.ports.yieldToScreen = () => paused;
-  launchApp(device);
-  await openGraph('All');
+describe('while older doses are being computed', () => {
+  let resumeComputation: () => void;
 
-  expect(await findGraph(/^Mood graph\. 1 Jan 2027/)).not.toHaveAccessibleName(/Sertraline/);
-  expect(await see('Adding medications')).toBeOnTheScreen();
+  beforeEach(async () => {
+    const device = await createDiaryOf200Days();
+    const paused = new Promise<void>((resolve) => (resumeComputation = resolve));
+    device.ports.yieldToScreen = () => paused;
+    launchApp(device);
+    await openGraph('All');
+  });
 
-  await act(async () => resume());
-  await findGraph(/198 missed/);
-  expect(screen.queryByText('Adding medications')).toBeNull();
+  it('draws the All graph without partial dose counts', async () => {
+    expect(await findGraph(/^Mood graph\. 1 Jan 2027/)).not.toHaveAccessibleName(/Sertraline/);
+  });
+
+  it('shows a progress label until the computation ends', async () => {
+    expect(await see('Adding medications')).toBeOnTheScreen();
+
+    await act(async () => resumeComputation());
+    await findGraph(/198 missed/);
+    expect(screen.queryByText('Adding medications')).toBeNull();
+  });
 });

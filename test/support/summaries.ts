@@ -3,7 +3,7 @@ import type { DiaryContents } from '@/domain/records';
 import { type Contents, EXPORT_CONTENTS, SUMMARY_CONTENTS } from '@/domain/summary/contents';
 import { type Scope, visitAtHand, visitScope } from '@/domain/summary/scope';
 import { select } from '@/domain/summary/selection';
-import { summarise } from '@/domain/summary/summary';
+import { computeSummary } from '@/domain/summary/summary';
 import type { DayRange, Month } from '@/domain/time/days';
 import { nowAt } from '@/domain/time/wallClock';
 import { TODAY } from './sampleDiaries';
@@ -35,5 +35,5 @@ export function summaryOf(diary: DiaryContents, options: SummaryOptions = {}) {
     ? { purpose: 'export', range }
     : visitScope(diary.visits, visitAtHand(diary.visits, now), now);
   const defaults = range ? EXPORT_CONTENTS : SUMMARY_CONTENTS;
-  return summarise(select(sources, scope, { ...defaults, ...contents }, now), now);
+  return computeSummary(select(sources, scope, { ...defaults, ...contents }, now), now);
 }

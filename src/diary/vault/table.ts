@@ -24,7 +24,7 @@ export interface Change {
   format?: number;
 }
 
-const marks = (items: readonly unknown[]) => items.map(() => '?').join();
+const buildPlaceholders = (items: readonly unknown[]) => items.map(() => '?').join();
 
 const buildUpsertSql = (rowCount: number) =>
   `INSERT OR REPLACE INTO sealed_rows VALUES ${Array(rowCount).fill('(?,?,?)').join()}`;
@@ -38,7 +38,7 @@ function statementsFor({ area, put, remove = [], drop = [], format }: Change) {
   }
   for (const ids of inBatches(remove, ROWS_PER_STATEMENT)) {
     statements.push([
-      `DELETE FROM sealed_rows WHERE area = ? AND id IN (${marks(ids)})`,
+      `DELETE FROM sealed_rows WHERE area = ? AND id IN (${buildPlaceholders(ids)})`,
       [area, ...ids],
     ]);
   }
@@ -84,7 +84,7 @@ export class Table {
     const found = new Map<string, Uint8Array>();
     for (const batch of inBatches(ids, ROWS_PER_STATEMENT)) {
       const rows = await this.select<{ id: string; body: Uint8Array | string }>(
-        `SELECT id, ${column} AS body FROM sealed_rows WHERE area = ? AND id IN (${marks(batch)})`,
+        `SELECT id, ${column} AS body FROM sealed_rows WHERE area = ? AND id IN (${buildPlaceholders(batch)})`,
         [area, ...batch],
       );
       for (const { id, body } of rows) {

@@ -44,13 +44,13 @@ function buildSummary(selection: Selection, allDoses: readonly Dose[], now: Now)
 }
 
 /** Every figure of a summary, for the visit's card and the PDF alike. */
-export function summarise(selection: Selection, now: Now): Summary {
+export function computeSummary(selection: Selection, now: Now): Summary {
   const { medications, answers, days } = selection;
   return buildSummary(selection, dosesIn(medications, answers, days, now), now);
 }
 
-/** `summarise` for a range of any length: it awaits `pause` between batches of days. */
-export async function summariseInBatches(
+/** `computeSummary` for a range of any length: it awaits `pause` between batches of days. */
+export async function computeSummaryInBatches(
   selection: Selection,
   now: Now,
   pause: () => Promise<void>,

@@ -44,6 +44,6 @@ export async function checkInsSection(context: Context) {
   return (
     months.length > 0 &&
     html`<h2>Check-ins</h2>
-      ${months.map((month) => html`<article class="month">${month}</article>`)}`
+      ${months.map((month) => html`<article>${month}</article>`)}`
   );
 }

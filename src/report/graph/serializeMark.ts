@@ -37,5 +37,6 @@ export function serializeMark(mark: Mark, look: GraphLook): string {
     'font-size': size,
     'font-weight': bold ? 600 : regularWeight,
   });
-  return `<text ${attributes}>${escape(mark.text)}</text>`;
+  const singleLineText = mark.text.trim().replace(/\s+/g, ' ');
+  return `<text ${attributes}>${escape(singleLineText)}</text>`;
 }

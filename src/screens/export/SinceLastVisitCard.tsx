@@ -10,7 +10,7 @@ import { supplyText } from '@/domain/medications/supply';
 import { INSTRUMENTS } from '@/domain/questionnaires/instruments';
 import { SUMMARY_CONTENTS } from '@/domain/summary/contents';
 import { visitScope } from '@/domain/summary/scope';
-import { summarise, type Summary } from '@/domain/summary/summary';
+import { computeSummary, type Summary } from '@/domain/summary/summary';
 import { loggedText, meanText, namedChange, percentText, spanText } from '@/domain/summary/words';
 import { counted, dotted } from '@/domain/text/words';
 import { dayCount } from '@/domain/time/days';
@@ -77,7 +77,7 @@ export function SinceLastVisitCard({ visit }: { visit: Visit }) {
   const visits = useRecords('visits');
   const scope = useMemo(() => visitScope(visits, visit, now), [visits, visit, now]);
   const selection = useSelection(scope, SUMMARY_CONTENTS, now);
-  const summary = useMemo(() => selection && summarise(selection, now), [selection, now]);
+  const summary = useMemo(() => selection && computeSummary(selection, now), [selection, now]);
   const days = dayCount(scope.range);
   const title = scope.range.to === now.day ? `The last ${days} days` : `The ${days} days before`;
   return (

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { Contents } from '@/domain/summary/contents';
 import type { Scope } from '@/domain/summary/scope';
-import { isEmpty, summariseInBatches } from '@/domain/summary/summary';
+import { isEmpty, computeSummaryInBatches } from '@/domain/summary/summary';
 import type { Now } from '@/domain/time/wallClock';
 import type { Documents, PrintableDocument } from '@/ports/documents';
 import { photoFigure, reportOf } from '@/report/document/report';
@@ -44,7 +44,7 @@ export function useReport(scope: Scope, contents: Contents, now: Now): Report | 
       async (pause) => {
         const [paint, documents] = await Promise.all([loadPainter(), ports.documents()]);
         if (!selection) return undefined;
-        const summary = await summariseInBatches(selection, now, pause);
+        const summary = await computeSummaryInBatches(selection, now, pause);
         const linked = diary.snapshot.records.medications.flatMap((each) => each.prescriptionIds);
         const scans = withPhotos
           ? (await diary.history('prescriptions', summary.range)).entries.filter(({ id }) =>

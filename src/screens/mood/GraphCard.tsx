@@ -33,7 +33,7 @@ export function GraphCard({ timeline, isLoadingDoses }: Props) {
   return (
     <Card>
       {timeline && paint ? (
-        <Drawn timeline={timeline} isLoadingDoses={isLoadingDoses} paint={paint} />
+        <LoadedGraph timeline={timeline} isLoadingDoses={isLoadingDoses} paint={paint} />
       ) : (
         <View style={{ minHeight: PLOT_HEIGHT }}>
           <Loading />
@@ -43,7 +43,7 @@ export function GraphCard({ timeline, isLoadingDoses }: Props) {
   );
 }
 
-function Drawn({
+function LoadedGraph({
   timeline,
   isLoadingDoses,
   paint,

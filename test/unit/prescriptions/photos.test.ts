@@ -1,5 +1,5 @@
 import type { SeenWord } from '@/domain/prescriptions/image/engine';
-import { paint, paintInBatches, pixel } from '@/domain/prescriptions/image/grey';
+import { generateImage, generateImageInBatches, pixel } from '@/domain/prescriptions/image/grey';
 import { measurePrint } from '@/domain/prescriptions/image/levelling';
 import { evenLighting } from '@/domain/prescriptions/image/lighting';
 import { proofreader } from '@/domain/prescriptions/image/proofreading';
@@ -9,31 +9,33 @@ const isPrint = (x: number, y: number, slope = 0) => x % 14 < 6 && (y - x * slop
 
 it('lifts a shadow off the paper and keeps the print under it', async () => {
   const even = await evenLighting(
-    paint(400, 200, (x, y) => (isPrint(x, y) ? 30 : 240) * (x > 200 ? 0.45 : 1)),
+    generateImage(400, 200, (x, y) => (isPrint(x, y) ? 30 : 240) * (x > 200 ? 0.45 : 1)),
     () => {},
   );
   expect([pixel(even, 310, 25), pixel(even, 310, 45)]).toEqual([255, 0]);
 });
 
-it('stops painting partway through an image when the pause throws', async () => {
+it('stops generating an image when the pause throws', async () => {
   const getPixel = jest.fn(() => 0);
   function cancelOnceStarted() {
     if (getPixel.mock.calls.length > 0) throw new Error('Cancelled');
   }
 
-  await expect(paintInBatches(1, 1000, cancelOnceStarted, getPixel)).rejects.toThrow('Cancelled');
+  await expect(generateImageInBatches(1, 1000, cancelOnceStarted, getPixel)).rejects.toThrow(
+    'Cancelled',
+  );
   expect(getPixel.mock.calls.length).toBeLessThan(100);
 });
 
 it('measures the tilt and size of print, and finds none on a blank page', () => {
-  const print = measurePrint(paint(400, 200, (x, y) => (isPrint(x, y, 0.07) ? 0 : 255)));
+  const print = measurePrint(generateImage(400, 200, (x, y) => (isPrint(x, y, 0.07) ? 0 : 255)));
   expect(print).toEqual({ angle: expect.closeTo(0.07, 2), letterHeight: 13 });
-  expect(measurePrint(paint(400, 200, () => 255))).toBeNull();
+  expect(measurePrint(generateImage(400, 200, () => 255))).toBeNull();
 });
 
 describe('proofreading a number', () => {
   async function proofread([first = '', ...again]: string[], { point = false } = {}) {
-    const page = paint(100, 60, (x, y) => {
+    const page = generateImage(100, 60, (x, y) => {
       const digit = y >= 10 && y < 40 && ((x >= 10 && x < 30) || (x >= 46 && x < 66));
       return digit || (point && x >= 35 && x < 40 && y >= 35 && y < 40) ? 0 : 255;
     });

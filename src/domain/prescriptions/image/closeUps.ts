@@ -1,7 +1,7 @@
 import { frameAround, holdsMiddleOf, type Frame } from '../recognised';
 import { findBlots } from './blots';
 import type { Engine, SeenWord } from './engine';
-import { paint, sample, type Grey } from './grey';
+import { generateImage, sample, type Grey } from './grey';
 
 export interface Lens {
   /** How tall the print is on the page, and how tall to make it. */
@@ -17,7 +17,7 @@ export async function readCloseUp(page: Grey, engine: Engine, part: Frame, lens:
   const [left, top] = [part.left - sides, part.top - ends];
   const down = lens.to / lens.from;
   const across = down * lens.stretch;
-  const closeUp = paint(
+  const closeUp = generateImage(
     Math.ceil((part.width + 2 * sides) * across),
     Math.ceil((part.height + 2 * ends) * down),
     (x, y) => sample(page, left + x / across, top + y / down),

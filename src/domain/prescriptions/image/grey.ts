@@ -31,14 +31,14 @@ function fillRow({ width, data }: Grey, y: number, getPixel: PixelSource) {
   for (let x = 0; x < width; x++) data[y * width + x] = getPixel(x, y);
 }
 
-export function paint(width: number, height: number, getPixel: PixelSource): Grey {
+export function generateImage(width: number, height: number, getPixel: PixelSource): Grey {
   const image = createImage(width, height);
   for (let y = 0; y < height; y++) fillRow(image, y, getPixel);
   return image;
 }
 
-/** `paint` for a full-size photo, which has millions of pixels. */
-export async function paintInBatches(
+/** `generateImage` for a full-size photo, which has millions of pixels. */
+export async function generateImageInBatches(
   width: number,
   height: number,
   pause: Pause,
@@ -70,7 +70,7 @@ export function sample(image: Grey, x: number, y: number): number {
 }
 
 export function toGrey({ width, height, data }: Rgba, pause: Pause): Promise<Grey> {
-  return paintInBatches(width, height, pause, (x, y) => {
+  return generateImageInBatches(width, height, pause, (x, y) => {
     const at = (y * width + x) * 4;
     return 0.3 * (data[at] ?? 0) + 0.59 * (data[at + 1] ?? 0) + 0.11 * (data[at + 2] ?? 0);
   });

@@ -1,7 +1,7 @@
 import { frameAround, type Frame } from '../recognised';
 import { median } from '../rows';
 import { findBlots } from './blots';
-import { paintInBatches, sample, WHITE, type Grey, type Pause } from './grey';
+import { generateImageInBatches, sample, WHITE, type Grey, type Pause } from './grey';
 
 const SMALLEST_LETTER = 6;
 const FEWEST_LETTERS = 5;
@@ -44,7 +44,7 @@ export function measurePrint(image: Grey): Print | null {
 }
 
 /** Turns the print level and brings its letters to a height. `toPhoto` leads a box back again. */
-export async function level(
+export async function deskewImage(
   image: Grey,
   { angle, letterHeight }: Print,
   targetHeight: number,
@@ -61,7 +61,7 @@ export async function level(
   const photoY = (x: number, y: number) =>
     ((x - width / 2) * sin + (y - height / 2) * cos) / scale + image.height / 2;
 
-  const page = await paintInBatches(width, height, pause, (x, y) => {
+  const page = await generateImageInBatches(width, height, pause, (x, y) => {
     const fromX = photoX(x, y);
     const fromY = photoY(x, y);
     const inside = fromX >= 0 && fromY >= 0 && fromX < image.width && fromY < image.height;

@@ -1,4 +1,4 @@
-import { paintInBatches, pixel, sample, WHITE, type Grey, type Pause } from './grey';
+import { generateImageInBatches, pixel, sample, WHITE, type Grey, type Pause } from './grey';
 
 /** The paper is estimated on a copy this many pixels long, since light changes slowly. */
 const COARSE_SIDE = 270;
@@ -10,11 +10,11 @@ const FULL_INK = 0.7;
 /** Keeps the grain of a dark table top from being raised to the strength of ink. */
 const DIMMEST_PAPER = 70;
 
-async function coarse(image: Grey, pause: Pause) {
+async function downsampleImage(image: Grey, pause: Pause) {
   const step = Math.ceil(Math.max(image.width, image.height) / COARSE_SIDE);
   const width = Math.ceil(image.width / step);
   const height = Math.ceil(image.height / step);
-  const small = await paintInBatches(width, height, pause, (x, y) => {
+  const small = await generateImageInBatches(width, height, pause, (x, y) => {
     let sum = 0;
     for (let dy = 0; dy < step; dy++) {
       for (let dx = 0; dx < step; dx++) sum += pixel(image, x * step + dx, y * step + dy);
@@ -26,16 +26,20 @@ async function coarse(image: Grey, pause: Pause) {
   return { small, enlarge };
 }
 
-async function spread(image: Grey, pick: (a: number, b: number) => number, pause: Pause) {
-  const along = (from: Grey, dx: number, dy: number) =>
-    paintInBatches(from.width, from.height, pause, (x, y) => {
+async function applyMorphologyFilter(
+  image: Grey,
+  pick: (a: number, b: number) => number,
+  pause: Pause,
+) {
+  const filterAxis = (from: Grey, dx: number, dy: number) =>
+    generateImageInBatches(from.width, from.height, pause, (x, y) => {
       let best = pixel(from, x, y);
       for (let k = -PAPER_RADIUS; k <= PAPER_RADIUS; k++) {
         best = pick(best, pixel(from, x + k * dx, y + k * dy));
       }
       return best;
     });
-  return along(await along(image, 1, 0), 0, 1);
+  return filterAxis(await filterAxis(image, 1, 0), 0, 1);
 }
 
 const inked = (contrast: number) => WHITE * (1 - (contrast - GRAIN) / (FULL_INK - GRAIN));
@@ -52,10 +56,10 @@ function sharpened(image: Grey, x: number, y: number): number {
 
 /** Dark print on even white, whatever shadow lay across the paper. */
 export async function evenLighting(image: Grey, pause: Pause): Promise<Grey> {
-  const { small, enlarge } = await coarse(image, pause);
-  const dilated = await spread(small, Math.max, pause);
-  const paper = await spread(dilated, Math.min, pause);
-  return paintInBatches(image.width, image.height, pause, (x, y) => {
+  const { small, enlarge } = await downsampleImage(image, pause);
+  const dilated = await applyMorphologyFilter(small, Math.max, pause);
+  const paper = await applyMorphologyFilter(dilated, Math.min, pause);
+  return generateImageInBatches(image.width, image.height, pause, (x, y) => {
     const light = enlarge(paper, x, y);
     return inked((light - sharpened(image, x, y)) / Math.max(light, DIMMEST_PAPER));
   });

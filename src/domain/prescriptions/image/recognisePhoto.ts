@@ -5,7 +5,7 @@ import { withoutRules } from './blots';
 import { readCloseUp, unreadParts } from './closeUps';
 import type { Engine, SeenWord } from './engine';
 import { negative, toGrey, type Grey, type Rgba } from './grey';
-import { level, measurePrint } from './levelling';
+import { deskewImage, measurePrint } from './levelling';
 import { evenLighting } from './lighting';
 import { proofreader } from './proofreading';
 
@@ -45,7 +45,7 @@ async function readDarkPrint(photo: Grey, engine: Engine, checkpoint: Checkpoint
   await checkpoint(0.15);
   const print = measurePrint(even);
   if (!print) return [];
-  const { page, toPhoto } = await level(even, print, LETTER_HEIGHT, () => checkpoint(0.2));
+  const { page, toPhoto } = await deskewImage(even, print, LETTER_HEIGHT, () => checkpoint(0.2));
   await checkpoint(0.3);
   const cells = await findCells(withoutRules(page, LETTER_HEIGHT), engine);
 
