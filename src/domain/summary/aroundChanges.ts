@@ -1,8 +1,9 @@
 import type { CheckIn } from '../checkIns/schema';
+import { findLastIndexSorted } from '../lists';
 import { type Change, changesOf, isStepDuringPause } from '../medications/changes';
 import type { Medication } from '../medications/schema';
 import { addDays, ALL_DAYS, type Day, type DayRange } from '../time/days';
-import { moodOf, sleepOf, type Spread, within } from './mood';
+import { moodOf, sleepOf, type Spread } from './mood';
 
 export const WEEKS_EACH_SIDE = 4;
 /** A mean of fewer days says more about chance than about the person. */
@@ -38,11 +39,17 @@ export function changeWindows(medication: Medication, today: Day): ChangeWindow[
   });
 }
 
+function sliceRange(sortedCheckIns: readonly CheckIn[], { from, to }: DayRange): CheckIn[] {
+  const startIndex = findLastIndexSorted(sortedCheckIns, ({ day }) => day < from) + 1;
+  const endIndex = findLastIndexSorted(sortedCheckIns, ({ day }) => day <= to) + 1;
+  return sortedCheckIns.slice(startIndex, endIndex);
+}
+
 /** Mean mood and sleep on each side. Either is null unless both sides have enough days. */
-export function compareAround(window: ChangeWindow, checkIns: readonly CheckIn[]) {
+export function compareAround(window: ChangeWindow, sortedCheckIns: readonly CheckIn[]) {
   function sides(spread: typeof moodOf): Sides<Spread> | null {
-    const before = spread(within(checkIns, window.before));
-    const after = spread(within(checkIns, window.after));
+    const before = spread(sliceRange(sortedCheckIns, window.before));
+    const after = spread(sliceRange(sortedCheckIns, window.after));
     const isEnough = before && after && Math.min(before.count, after.count) >= FEWEST_DAYS;
     return isEnough ? { before, after } : null;
   }
