@@ -23,9 +23,11 @@ function loadOutOfSight(html: string): Promise<HTMLIFrameElement> {
 export const documents: Documents = {
   viaPrintDialog: true,
   Preview: DocumentView,
-  async share({ html, fileName }) {
+  async share({ html, fileName }, signal) {
     lastFrame?.remove();
     const frame = await loadOutOfSight(html);
+    if (signal?.aborted) return frame.remove();
+    signal?.addEventListener('abort', () => frame.remove());
     lastFrame = frame;
     const { title } = document;
     try {

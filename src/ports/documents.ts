@@ -18,8 +18,11 @@ export interface PreviewProps {
 export interface Documents {
   /** In a browser, `share` opens the print dialog and the preview cannot be pinched. */
   viaPrintDialog: boolean;
-  /** Makes a PDF and opens the share sheet. Whether it was then sent cannot be known. */
-  share(document: PrintableDocument): Promise<void>;
+  /**
+   * Makes a PDF and opens the share sheet. Whether it was then sent cannot be known.
+   * Any plaintext copy that outlives the call is removed when `signal` aborts.
+   */
+  share(document: PrintableDocument, signal?: AbortSignal): Promise<void>;
   /** Fills its parent with the pages. It runs no script and fetches nothing. */
   Preview: ComponentType<PreviewProps>;
 }

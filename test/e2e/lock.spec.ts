@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button, field, heading, openFromMore } from './support/controls';
 import { openFreshDiary } from './support/diary';
+import { openPrinted } from './support/pdf';
 import { expect, test } from './support/test';
 import { checkIn, fillCheckIn, setPasscode } from './support/vault';
 
@@ -100,6 +101,23 @@ test('the browser’s Back button is no way past the lock', async ({ page }) => 
   await page.goBack();
   await expect(heading(page, 'Enter your passcode')).toBeVisible();
   expect(await page.content()).not.toContain('for my eyes');
+});
+
+test('locking removes the frame that was printed', async ({ page }) => {
+  await page.goto('./');
+  await setPasscode(page, '135790');
+  await checkIn(page, 'for my eyes');
+  await openFromMore(page, /^Export/);
+  await button(page, 'Preview PDF').click();
+  await openPrinted(page);
+  await expect(page.locator('body > iframe')).toHaveCount(1);
+
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await button(page, 'Lock now').click();
+  await heading(page, 'Enter your passcode').waitFor();
+
+  await expect(page.locator('iframe')).toHaveCount(0);
 });
 
 test('a forgotten passcode leads to Delete all data, and then to an empty diary', async ({

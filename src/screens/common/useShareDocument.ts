@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { PrintableDocument } from '@/ports/documents';
 import { useDialogs } from '@/ui/dialogs';
 import { usePorts } from './device';
@@ -9,13 +9,19 @@ export function useShareDocument() {
   const { alert } = useDialogs();
   const [busy, setBusy] = useState(false);
   const isRunning = useRef(false);
+  const lastShare = useRef<AbortController>(null);
+
+  // Locking unmounts the screen, and no plaintext may remain after that.
+  useEffect(() => () => lastShare.current?.abort(), []);
 
   async function share(document: PrintableDocument) {
     if (isRunning.current) return;
     isRunning.current = true;
     setBusy(true);
+    lastShare.current = new AbortController();
+    const { signal } = lastShare.current;
     try {
-      await (await ports.documents()).share(document);
+      await (await ports.documents()).share(document, signal);
     } catch {
       void alert({
         title: 'Could not make the PDF',
