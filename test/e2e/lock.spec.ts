@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, field, heading, openFromMore } from './support/controls';
+import { button, field, handsOn, heading, openFromMore } from './support/controls';
 import { openFreshDiary } from './support/diary';
 import { openPrinted } from './support/pdf';
 import { expect, test } from './support/test';
@@ -112,8 +112,11 @@ test('locking removes the frame that was printed', async ({ page }) => {
   await openPrinted(page);
   await expect(page.locator('body > iframe')).toHaveCount(1);
 
-  await button(page, 'Back').click();
-  await button(page, 'Back').click();
+  const { press } = handsOn(page);
+  await press('Back');
+  await button(page, 'Preview PDF').waitFor();
+  await press('Back');
+  await openFromMore(page, /^Lock\b(?! now)/);
   await button(page, 'Lock now').click();
   await heading(page, 'Enter your passcode').waitFor();
 

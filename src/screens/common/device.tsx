@@ -30,7 +30,12 @@ export function DeviceProvider({ ports, children }: { ports: Ports; children: Re
   const formats = useMemo(() => createFormats(locale), [locale]);
   const refreshNow = useMemo(() => () => setNow(ports.clock.now()), [ports]);
 
-  useEffect(() => ports.clock.onTick(refreshNow), [ports, refreshNow]);
+  useEffect(() => {
+    // A tick between the first render and this subscription would otherwise be missed.
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- runs once, before any screen mounts
+    refreshNow();
+    return ports.clock.onTick(refreshNow);
+  }, [ports, refreshNow]);
   useEffect(
     () =>
       ports.lifecycle.onChange((phase) => {

@@ -56,6 +56,7 @@ const byDay = ascending((entry: { day: string }) => entry.day);
 
 export const randomDiary = valueFor(contentsSchema).map((value) => {
   const contents = value as DiaryContents;
+  for (const { versions } of contents.medications) versions.sort(ascending(({ from }) => from));
   const sorted = ENTRY_KINDS.map((kind) => [kind, [...contents[kind]].sort(byDay)] as const);
   return { ...contents, ...Object.fromEntries(sorted) };
 });
