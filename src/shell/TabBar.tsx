@@ -70,6 +70,7 @@ const TabButton = memo(function TabButton({ name, isSelected, rail, onOpen }: Ta
   return (
     <Touchable
       role="tab"
+      showsPressFirst={false}
       aria-label={name}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

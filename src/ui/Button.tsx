@@ -15,6 +15,7 @@ interface Props {
   icon?: IconGlyph;
   busy?: boolean;
   disabled?: boolean;
+  showsPressFirst?: boolean;
   /** What a screen reader says, where the label alone is unclear. It should contain the label. */
   name?: string;
   style?: StyleProp<ViewStyle>;
@@ -29,6 +30,7 @@ export function Button({
   icon,
   busy,
   disabled,
+  showsPressFirst,
   name,
   style,
 }: Props) {
@@ -43,8 +45,7 @@ export function Button({
       onPress={busy ? undefined : onPress}
       disabled={disabled}
       aria-busy={busy}
-      // One that can be busy does its work off the screen's thread, and should not wait.
-      showsPressFirst={busy === undefined}
+      showsPressFirst={showsPressFirst}
       aria-label={name ?? label}
       style={[styles.target, style]}
     >

@@ -19,7 +19,6 @@ export function IconButton({ icon, label, variant, tone, ...rest }: Props) {
   const look = buttonLook(variant ?? 'text', useTheme());
   return (
     <Touchable
-      showsPressFirst
       {...rest}
       aria-label={label}
       style={[look.shape, { width: size.target, height: size.target }]}

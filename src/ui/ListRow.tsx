@@ -64,7 +64,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable showsPressFirst onPress={onPress} aria-label={name} style={styles.row}>
+    <Touchable onPress={onPress} aria-label={name} style={styles.row}>
       {content}
     </Touchable>
   );

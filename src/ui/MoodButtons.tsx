@@ -15,7 +15,6 @@ export function MoodButtons({ onPick }: { onPick: (score: number) => void }) {
         <Row key={scores[0]} wrap={false}>
           {scores.map((score) => (
             <Touchable
-              showsPressFirst
               key={score}
               aria-label={`Mood ${score}`}
               onPress={() => onPick(score)}

@@ -12,9 +12,18 @@ interface Props<T> {
   /** Given, pressing the chosen segment again takes the answer back. */
   onClear?: () => void;
   compact?: boolean;
+  showsPressFirst?: boolean;
 }
 
-export function Segmented<T>({ label, options, value, onChange, onClear, compact }: Props<T>) {
+export function Segmented<T>({
+  label,
+  options,
+  value,
+  onChange,
+  onClear,
+  compact,
+  showsPressFirst,
+}: Props<T>) {
   const styles = useStyles();
   return (
     <RadioGroup label={label} style={styles.track}>
@@ -24,6 +33,7 @@ export function Segmented<T>({ label, options, value, onChange, onClear, compact
           <Touchable
             key={option.label}
             role="radio"
+            showsPressFirst={showsPressFirst}
             aria-checked={chosen}
             aria-label={option.name ?? option.label}
             onPress={chosen && onClear ? onClear : () => onChange(option.value)}

@@ -16,7 +16,10 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   children?: ReactNode;
   ref?: Ref<View>;
   fadesWhenDisabled?: boolean;
-  /** For a control that may open a screen: it looks pressed until that is drawn. */
+  /**
+   * Paints the pressed state before calling `onPress`, and ignores presses in between.
+   * Disable it only if `onPress` renders little, as for a control that is tapped repeatedly.
+   */
   showsPressFirst?: boolean;
 }
 
@@ -26,7 +29,7 @@ export function Touchable({
   onPress,
   disabled,
   fadesWhenDisabled = true,
-  showsPressFirst,
+  showsPressFirst = true,
   style,
   ...rest
 }: Props) {

@@ -52,7 +52,12 @@ export const CheckInForm = memo(function CheckInForm(options: CheckInFormOptions
               <FieldError message={dayError ?? fieldState.error?.message} />
             )}
           />
-          <Button label="Save check-in" busy={draft.saving} onPress={() => void save()} />
+          <Button
+            label="Save check-in"
+            busy={draft.saving}
+            showsPressFirst={false}
+            onPress={() => void save()}
+          />
         </>
       }
     >

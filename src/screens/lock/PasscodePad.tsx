@@ -50,6 +50,7 @@ export function PasscodePad({ onComplete, busy, disabled, shortcut, children }: 
     <Touchable
       key={digit}
       aria-label={digit}
+      showsPressFirst={false}
       disabled={disabled}
       onPress={() => press(digit)}
       style={[styles.key, styles.raised]}
@@ -91,6 +92,7 @@ export function PasscodePad({ onComplete, busy, disabled, shortcut, children }: 
           {digitKey('0')}
           <Touchable
             aria-label="Delete last digit"
+            showsPressFirst={false}
             disabled={disabled}
             onPress={() => press('Backspace')}
             style={styles.key}

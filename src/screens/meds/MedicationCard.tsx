@@ -37,7 +37,6 @@ export function MedicationCard({ medication }: { medication: Medication }) {
   return (
     <Card gap="xs">
       <Touchable
-        showsPressFirst
         style={styles.link}
         onPress={() => navigation.navigate('MedicationDetail', { id: medication.id })}
       >

@@ -16,5 +16,13 @@ export function RangeSelector({ initialSpan, onChange }: Props) {
     startTransition(() => onChange(span));
   }
 
-  return <Segmented label="Range" options={SPANS} value={selectedSpan} onChange={selectSpan} />;
+  return (
+    <Segmented
+      label="Range"
+      options={SPANS}
+      value={selectedSpan}
+      onChange={selectSpan}
+      showsPressFirst={false}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { RadioList } from '@/ui/RadioList';
@@ -13,7 +14,13 @@ interface Props {
   onChange: (value: number | null) => void;
 }
 
-export function QuestionCard({ caption, question, choices, value, onChange }: Props) {
+export const QuestionCard = memo(function QuestionCard({
+  caption,
+  question,
+  choices,
+  value,
+  onChange,
+}: Props) {
   return (
     <Card gap="none" style={{ paddingTop: 0, paddingBottom: spacing.xs }}>
       {/* As tall as its button, so that the answers do not move under a finger when that appears. */}
@@ -43,4 +50,4 @@ export function QuestionCard({ caption, question, choices, value, onChange }: Pr
       />
     </Card>
   );
-}
+});

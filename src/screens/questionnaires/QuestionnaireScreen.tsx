@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { saveQuestionnaire } from '@/diary/questionnaires';
 import {
@@ -39,11 +39,22 @@ export function QuestionnaireScreen({ navigation, route }: ScreenProps<'Question
   const [answers, difficulty] = useWatch({ control, name: ['answers', 'difficulty'] });
   const unanswered = items.flatMap((_, index) => (answers[index] === null ? `${index + 1}` : []));
 
-  function answer(item: number, value: number | null) {
-    const next = getValues('answers').map((each, index) => (index === item ? value : each));
-    setValue('answers', next);
-    if (item === selfHarmItem) setHelpShown(callsForHelp({ kind, answers: next }));
-  }
+  // Stable handlers let an answer re-render only its own card.
+  const questions = useMemo(
+    () =>
+      items.map((item, itemIndex) => ({
+        item,
+        onChange: (value: number | null) => {
+          const nextAnswers = getValues('answers').map((answer, index) =>
+            index === itemIndex ? value : answer,
+          );
+          setValue('answers', nextAnswers);
+          if (itemIndex === selfHarmItem)
+            setHelpShown(callsForHelp({ kind, answers: nextAnswers }));
+        },
+      })),
+    [items, kind, selfHarmItem, getValues, setValue],
+  );
 
   const acceptsGaps = async () =>
     unanswered.length === 0 ||
@@ -94,14 +105,14 @@ export function QuestionnaireScreen({ navigation, route }: ScreenProps<'Question
       <Text variant="figure" heading={2}>
         {prompt}
       </Text>
-      {items.map((item, index) => (
+      {questions.map(({ item, onChange }, index) => (
         <QuestionCard
           key={item}
           caption={`Question ${index + 1}`}
           question={item}
           choices={ANSWER_NAMES}
           value={answers[index] ?? null}
-          onChange={(value) => answer(index, value)}
+          onChange={onChange}
         />
       ))}
       {callsForHelp({ kind, answers }) && <HelpCard />}
