@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { onKeys } from './keys';
 import { MoodSwatch } from './MoodSwatch';
@@ -18,7 +18,7 @@ interface Props {
 const TOP = MOOD_SCALE.length;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function MoodSlider({ label, value, onChange }: Props) {
+export const MoodSlider = memo(function MoodSlider({ label, value, onChange }: Props) {
   const styles = useStyles();
   const [track, setTrack] = useState({ x: 0, width: 0 });
   const choose = (wanted: number) => {
@@ -99,7 +99,7 @@ export function MoodSlider({ label, value, onChange }: Props) {
       </Row>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radii, size, spacing }) => ({
   slider: {

@@ -207,3 +207,47 @@ it('keeps an unsaved check-in for its own day, with its score', async () => {
     { day: '2027-04-16', score: 7, note: '' },
   ]);
 });
+
+it('restores the score after a lock when it was changed and changed back', async () => {
+  const { device } = await start([], '246810');
+  for (const digit of '246810') await press(digit);
+  await press('Mood 7');
+  await slide('increment');
+  await slide('decrement');
+
+  await leaveFor(device, 5);
+  for (const digit of '246810') await press(digit);
+
+  const slider = await screen.findByRole('slider', { name: 'Mood' });
+  expect(slider).toHaveAccessibilityValue({ now: 7 });
+});
+
+it('saves an answer under More after that section is collapsed', async () => {
+  const { stored } = await start();
+  await press('Mood 7');
+  await press('More');
+  await press('Anxiety: Mild', 'radio');
+  await press('More');
+  await press('Save check-in');
+  await see('Check-in saved');
+
+  expect(await stored()).toMatchObject([{ anxiety: 1 }]);
+});
+
+it('accepts answers under More after a draft is discarded', async () => {
+  const { stored } = await start();
+  await press('Mood 7');
+  await press('More');
+  await press('Anxiety: Mild', 'radio');
+  await press('Close');
+  await press('Keep as a draft');
+
+  await press('Mood 7');
+  await press('Discard draft');
+  await press('Discard');
+  await press('Irritability: Severe', 'radio');
+  await press('Save check-in');
+  await see('Check-in saved');
+
+  expect(await stored()).toEqual([{ day: TODAY, score: 7, note: '', irritability: 3, updatedAt }]);
+});

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { Controller } from 'react-hook-form';
 import { checkInDays } from '@/domain/checkIns/dates';
 import { noteLimit } from '@/domain/checkIns/form';
@@ -23,6 +23,11 @@ export const CheckInForm = memo(function CheckInForm(options: CheckInFormOptions
   const { form } = draft;
   const { from, to } = checkInDays(today);
   const ownDay = edited?.day ?? today;
+  const { setValue } = form;
+  const setScore = useCallback(
+    (score: number) => setValue('score', score, { shouldValidate: true }),
+    [setValue],
+  );
 
   return (
     <Screen
@@ -63,11 +68,7 @@ export const CheckInForm = memo(function CheckInForm(options: CheckInFormOptions
     >
       {draft.restored && <DraftNotice onDiscard={draft.discard} />}
       <Card title="Mood" gap="none" trailing={<ScoreReading score={values.score} />}>
-        <MoodSlider
-          label="Mood"
-          value={values.score}
-          onChange={(score) => form.setValue('score', score, { shouldValidate: true })}
-        />
+        <MoodSlider label="Mood" value={values.score} onChange={setScore} />
       </Card>
       <FormText
         control={form.control}
@@ -76,7 +77,7 @@ export const CheckInForm = memo(function CheckInForm(options: CheckInFormOptions
         multiline
         limit={noteLimit(edited)}
       />
-      <MoreCard values={values} setValue={form.setValue} />
+      <MoreCard control={form.control} getValues={form.getValues} />
       {edited && (
         <Button
           label="Delete check-in"

@@ -1,7 +1,8 @@
-import { useState } from 'react';
-import type { UseFormSetValue } from 'react-hook-form';
+import { memo, useState } from 'react';
+import { type Control, Controller, type UseFormGetValues } from 'react-hook-form';
 import { View } from 'react-native';
 import type { CheckInFields } from '@/domain/checkIns/form';
+import type { CheckInAnswers } from '@/domain/checkIns/schema';
 import { RATING_NAMES, RATINGS, SEVERITY_NAMES } from '@/domain/checkIns/terms';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -28,12 +29,13 @@ const hasMore = (values: CheckInFields) =>
   RATINGS.some((rating) => values[rating] !== null);
 
 interface Props {
-  values: CheckInFields;
-  setValue: UseFormSetValue<CheckInFields>;
+  control: Control<CheckInFields, unknown, CheckInAnswers>;
+  getValues: UseFormGetValues<CheckInFields>;
 }
 
-export function MoreCard({ values, setValue }: Props) {
-  const [open, setOpen] = useState(hasMore(values));
+/** Each field subscribes to its own value, so a change re-renders only that field. */
+export const MoreCard = memo(function MoreCard({ control, getValues }: Props) {
+  const [open, setOpen] = useState(() => hasMore(getValues()));
   return (
     <Card divided>
       <Disclosure
@@ -44,38 +46,51 @@ export function MoreCard({ values, setValue }: Props) {
       />
       {open && (
         <Stack gap="sm" style={{ paddingVertical: spacing.sm }}>
-          <Sleep hours={values.sleepHours} onChange={(hours) => setValue('sleepHours', hours)} />
+          <Controller
+            control={control}
+            name="sleepHours"
+            render={({ field }) => <Sleep hours={field.value} onChange={field.onChange} />}
+          />
           {RATINGS.map((rating) => (
             <Row key={rating}>
               <Text style={{ flexGrow: 1, flexBasis: withText(72) }}>{RATING_NAMES[rating]}</Text>
               <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: withText(240) }}>
-                <Segmented
-                  compact
-                  label={RATING_NAMES[rating]}
-                  options={severitiesOf(RATING_NAMES[rating])}
-                  value={values[rating]}
-                  onChange={(severity) => setValue(rating, severity)}
-                  onClear={() => setValue(rating, null)}
+                <Controller
+                  control={control}
+                  name={rating}
+                  render={({ field }) => (
+                    <Segmented
+                      compact
+                      label={RATING_NAMES[rating]}
+                      options={severitiesOf(RATING_NAMES[rating])}
+                      value={field.value}
+                      onChange={field.onChange}
+                      onClear={() => field.onChange(null)}
+                    />
+                  )}
                 />
               </View>
             </Row>
           ))}
-          <SideEffects
-            chosen={values.sideEffects}
-            onChange={(chosen) => setValue('sideEffects', chosen)}
+          <Controller
+            control={control}
+            name="sideEffects"
+            render={({ field }) => <SideEffects chosen={field.value} onChange={field.onChange} />}
           />
         </Stack>
       )}
       {open && (
-        <SwitchRow
-          label="Raise at next visit"
-          value={values.raise}
-          onChange={(raise) => setValue('raise', raise)}
+        <Controller
+          control={control}
+          name="raise"
+          render={({ field }) => (
+            <SwitchRow label="Raise at next visit" value={field.value} onChange={field.onChange} />
+          )}
         />
       )}
     </Card>
   );
-}
+});
 
 interface SleepProps {
   hours: number | null;

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { deleteCheckIn, saveCheckIn } from '@/diary/checkIns';
 import { dayProblem } from '@/domain/checkIns/dates';
 import { type CheckInFields, checkInFields, checkInFormSchema } from '@/domain/checkIns/form';
 import type { CheckIn } from '@/domain/checkIns/schema';
 import { type Day, oneDay } from '@/domain/time/days';
+import { afterPaint } from '@/ui/afterPaint';
 import { useDialogs } from '@/ui/dialogs';
 import { useToast } from '@/ui/toast';
 import { useFormats, useToday } from '../common/device';
@@ -39,13 +40,20 @@ export function useCheckInForm({ day, score, stored, draftId }: CheckInFormOptio
     initial: checkInFields(day, edited),
     chosen: score === undefined ? undefined : { score },
   });
-  const values = useWatch({ control: draft.form.control, compute: (all: CheckInFields) => all });
+  const values = useWatch({
+    control: draft.form.control,
+    compute: (fields: CheckInFields) => ({ day: fields.day, score: fields.score }),
+  });
 
   // A score picked on Today wins over the draft when a lock reopens the form, so it has to keep up.
+  const routeScore = useRef(score);
   useEffect(() => {
-    if (score === undefined || values.score === null || values.score === score) return;
-    navigation.setParams({ score: values.score });
-  }, [navigation, score, values.score]);
+    const formScore = values.score;
+    if (routeScore.current === undefined || formScore === null) return;
+    if (formScore === routeScore.current) return;
+    routeScore.current = formScore;
+    afterPaint(() => navigation.setParams({ score: formScore }));
+  }, [navigation, values.score]);
 
   async function mayTake(chosenDay: Day) {
     // A day that is not allowed goes on to be refused, with its reason.
