@@ -1,9 +1,10 @@
-import { groupBy, inBatches } from '../lists';
+import { groupBy } from '../lists';
 import type { Unit } from '../medications/terms';
 import { currentVersion } from '../medications/versions';
 import { ascending } from '../order';
 import type { History } from '../records';
 import { addDays, type Day, type DayRange, eachDay, monthOf } from '../time/days';
+import { sliceRange } from '../time/sliceRange';
 import { HOUR_MS, localTime, type Now, type TimeOfDay, toInstant } from '../time/wallClock';
 import { type ScheduledDose, scheduledOn, type Timed } from './schedule';
 import type { Answer } from './schema';
@@ -89,7 +90,10 @@ export function dosesIn(
 
 const DAYS_PER_BATCH = 60;
 
-/** `dosesIn` for a range of any length: it awaits `pause` before each batch of days. */
+/**
+ * `dosesIn` for a range of any length: it awaits `pause` before each batch of days.
+ * `answers.entries` must be sorted by day.
+ */
 export async function computeDosesInBatches(
   medications: readonly Timed[],
   answers: History<Answer>,
@@ -98,11 +102,13 @@ export async function computeDosesInBatches(
   pause: () => Promise<void>,
 ): Promise<Dose[]> {
   if (medications.length === 0) return [];
-  const computeDoses = createDoseCalculator(medications, answers, now);
   const doses: Dose[] = [];
-  for (const days of inBatches(eachDay(range), DAYS_PER_BATCH)) {
+  for (let from = range.from; from <= range.to; from = addDays(from, DAYS_PER_BATCH)) {
     await pause();
-    for (const day of days) doses.push(...computeDoses(day));
+    const lastDay = addDays(from, DAYS_PER_BATCH - 1);
+    const batchRange = { from, to: lastDay < range.to ? lastDay : range.to };
+    const batchAnswers = { ...answers, entries: sliceRange(answers.entries, batchRange) };
+    for (const dose of dosesIn(medications, batchAnswers, batchRange, now)) doses.push(dose);
   }
   return doses;
 }

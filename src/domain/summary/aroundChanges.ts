@@ -1,8 +1,8 @@
 import type { CheckIn } from '../checkIns/schema';
-import { findLastIndexSorted } from '../lists';
 import { type Change, changesOf, isStepDuringPause } from '../medications/changes';
 import type { Medication } from '../medications/schema';
 import { addDays, ALL_DAYS, type Day, type DayRange } from '../time/days';
+import { sliceRange } from '../time/sliceRange';
 import { moodOf, sleepOf, type Spread } from './mood';
 
 export const WEEKS_EACH_SIDE = 4;
@@ -37,12 +37,6 @@ export function changeWindows(medication: Medication, today: Day): ChangeWindow[
       after: { from: day, to: addDays(next < latest ? next : latest, -1) },
     };
   });
-}
-
-function sliceRange(sortedCheckIns: readonly CheckIn[], { from, to }: DayRange): CheckIn[] {
-  const startIndex = findLastIndexSorted(sortedCheckIns, ({ day }) => day < from) + 1;
-  const endIndex = findLastIndexSorted(sortedCheckIns, ({ day }) => day <= to) + 1;
-  return sortedCheckIns.slice(startIndex, endIndex);
 }
 
 /** Mean mood and sleep on each side. Either is null unless both sides have enough days. */

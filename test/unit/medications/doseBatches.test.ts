@@ -1,10 +1,11 @@
 import { computeDosesInBatches, dosesIn } from '@/domain/doses/doses';
+import { ascending } from '@/domain/order';
 import { lastDays } from '@/domain/time/days';
 import { nowAt } from '@/domain/time/wallClock';
 import { crowdedDiary, TODAY } from '../../support/sampleDiaries';
 
 const { medications, answers: entries } = crowdedDiary(400, 3);
-const answers = { entries, unreadable: [] };
+const answers = { entries: entries.toSorted(ascending(({ day }) => day)), unreadable: [] };
 const range = lastDays(400, TODAY);
 const now = nowAt(Date.parse(`${TODAY}T08:05Z`), 'UTC');
 
