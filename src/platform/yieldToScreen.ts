@@ -1,6 +1,6 @@
 import { lifecycle } from './lifecycle';
 
-const WORK_MS = 25;
+const WORK_MS = 10;
 let lastPause = 0;
 
 export async function yieldToScreen(): Promise<void> {

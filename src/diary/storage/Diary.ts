@@ -12,7 +12,7 @@ import { Transaction } from './Transaction';
 /** Today looks this far back, for missed doses that can still be answered. */
 const DAYS_OPENED_FIRST = 32;
 /** Older months open a few at a time, so that a save never waits behind ten years of them. */
-const MONTHS_PER_READ = 16;
+const MONTHS_PER_READ = 6;
 
 export class DiaryClosedError extends Error {
   override name = 'DiaryClosedError';
